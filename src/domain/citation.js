@@ -1,0 +1,7 @@
+export {findCitations} from './citation/findCitations.js';
+export {parseGoTo} from './citation/goTo.js';
+export {
+  formatCitation,
+  formatCitationLink,
+  parseCitationLink,
+} from './citation/link.js';

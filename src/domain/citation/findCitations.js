@@ -1,0 +1,53 @@
+import {findLabels} from './findLabels.js';
+import {
+  findAdjacentPage,
+  findDescribedPage,
+  findPageBefore,
+  MAX_REFERENCE_LENGTH,
+} from './pageReference.js';
+
+/**
+ * Finds the exhibit citations in `text`, in text order and in linear time.
+ *
+ * A label outside `labels` counts only after "Exhibit", "Exh." or "Ex.". `page`
+ * is the first cited page, or 1 if none certainly belongs to the exhibit. The
+ * range covers the keyword, the label and a directly following page.
+ *
+ * @param {string} text
+ * @param {{prefixes: string[], labels: Set<string>}} matter
+ * @returns {{label: string, page: number, startIndex: number, endIndex: number}[]}
+ */
+export function findCitations(text, {prefixes, labels}) {
+  if (prefixes.length === 0) {
+    return [];
+  }
+  const candidates = findLabels(text, {prefixes, labels});
+  const citations = [];
+  // Text before this index belongs to an earlier label.
+  let consumedIndex = 0;
+  candidates.forEach(({label, startIndex, endIndex, isCitation}, index) => {
+    const textBefore = text.slice(
+      Math.max(consumedIndex, startIndex - MAX_REFERENCE_LENGTH),
+      startIndex,
+    );
+    const textAfter = text.slice(
+      endIndex,
+      Math.min(
+        candidates[index + 1]?.startIndex ?? text.length,
+        endIndex + MAX_REFERENCE_LENGTH,
+      ),
+    );
+    const adjacent = findAdjacentPage(textAfter);
+    const reference = adjacent ?? findDescribedPage(textAfter);
+    consumedIndex = endIndex + (reference?.endOffset ?? 0);
+    if (isCitation) {
+      citations.push({
+        label,
+        page: reference?.page ?? findPageBefore(textBefore) ?? 1,
+        startIndex,
+        endIndex: adjacent ? consumedIndex : endIndex,
+      });
+    }
+  });
+  return citations;
+}

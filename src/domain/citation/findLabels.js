@@ -1,0 +1,128 @@
+import {formatLabel, ORDINAL_SUFFIXES} from '../label.js';
+import {
+  continuesCode,
+  hasForeignNoun,
+  isInCitingPosition,
+  startsCode,
+} from './labelContext.js';
+import {findAdjacentPage, MAX_REFERENCE_LENGTH} from './pageReference.js';
+import {
+  compilePattern,
+  createAlternation,
+  DASH,
+  EXHIBIT_KEYWORD,
+  SPACE,
+} from './patterns.js';
+
+const MAX_SEPARATOR_LENGTH = 16;
+const LANGUAGE_TAG = createAlternation(`
+  eng spa esp fra fre deu ger por rus ita ara chi zho en es fr de pt ru
+`);
+const LIST_SEPARATOR_PATTERN = compilePattern(
+  `^,?${SPACE}(?:and|or|to|through|&|/|${DASH})?${SPACE}$`,
+);
+const PLURAL_KEYWORD_PATTERN = /[sx]$/i;
+const LETTER_PATTERN = /[a-zà-öø-ž]/i;
+
+function compileLabelPattern(prefixes) {
+  return new RegExp(
+    [
+      `\\b(?:(${EXHIBIT_KEYWORD})\\.?${SPACE}(?:nos?\\.?${SPACE})?)?`,
+      `(${prefixes.join('|')})(\\s?${DASH}${SPACE}|\\s?)(\\d{1,6})`,
+      `(?:(?:\\s|${DASH})?(${ORDINAL_SUFFIXES.join('|')})|([a-z]))?`,
+      `(?:(?:${DASH}|_)${LANGUAGE_TAG})?(?![a-z\\d])`,
+    ].join(''),
+    'gi',
+  );
+}
+
+function createCandidate(match) {
+  const [source, keyword, prefix, separator, digits, ordinal, letter] = match;
+  return {
+    label: formatLabel({
+      prefix: prefix.toUpperCase(),
+      number: Number(digits),
+      suffix: (ordinal ?? letter ?? '').toLowerCase(),
+    }),
+    startIndex: match.index,
+    endIndex: match.index + source.length,
+    keyword,
+    separator,
+    isUpperCase: prefix === prefix.toUpperCase(),
+  };
+}
+
+/** Whether only a list or range separator stands between two candidates. */
+function areListed(text, first, second) {
+  return (
+    Boolean(first && second) &&
+    second.startIndex - first.endIndex <= MAX_SEPARATOR_LENGTH &&
+    LIST_SEPARATOR_PATTERN.test(text.slice(first.endIndex, second.startIndex))
+  );
+}
+
+/** Without "Exhibit", a label needs its hyphen, or a page or position that marks it. */
+function hasCitationForm(text, candidate) {
+  const {separator, endIndex} = candidate;
+  if (separator !== '') {
+    return separator.trim() !== '';
+  }
+  return (
+    isInCitingPosition(text, candidate) ||
+    findAdjacentPage(text.slice(endIndex, endIndex + MAX_REFERENCE_LENGTH)) !==
+      null
+  );
+}
+
+/**
+ * Classifies a candidate as 'list' (introduced by "Exhibits"), 'citation',
+ * 'foreign' (another kind of identifier) or 'unknown'. The members of a list
+ * inherit 'list' and 'foreign' from `previousKind`.
+ */
+function classifyCandidate(text, candidate, {previousKind, hasNext, labels}) {
+  if (candidate.keyword) {
+    return PLURAL_KEYWORD_PATTERN.test(candidate.keyword.replace(/^ex/i, ''))
+      ? 'list'
+      : 'citation';
+  }
+  if (
+    previousKind === 'foreign' ||
+    LETTER_PATTERN.test(text.charAt(candidate.startIndex - 1)) ||
+    hasForeignNoun(text, candidate) ||
+    (!previousKind && continuesCode(text, candidate)) ||
+    (!hasNext && startsCode(text, candidate))
+  ) {
+    return 'foreign';
+  }
+  if (previousKind === 'list' && candidate.isUpperCase) {
+    return 'list';
+  }
+  return candidate.isUpperCase &&
+    labels.has(candidate.label) &&
+    hasCitationForm(text, candidate)
+    ? 'citation'
+    : 'unknown';
+}
+
+/**
+ * Finds everything in `text` that has the form of a label, in text order.
+ * @returns {{label: string, startIndex: number, endIndex: number, isCitation: boolean}[]}
+ */
+export function findLabels(text, {prefixes, labels}) {
+  const candidates = Array.from(
+    text.matchAll(compileLabelPattern(prefixes)),
+    createCandidate,
+  );
+  let kind = null;
+  return candidates.map((candidate, index) => {
+    const isListed = areListed(text, candidates[index - 1], candidate);
+    kind = classifyCandidate(text, candidate, {
+      previousKind: isListed ? kind : null,
+      hasNext: areListed(text, candidate, candidates[index + 1]),
+      labels,
+    });
+    const {label, startIndex, endIndex} = candidate;
+    const isCitation = kind === 'citation' || kind === 'list';
+    return {label, startIndex, endIndex, isCitation};
+  });
+}

@@ -1,0 +1,122 @@
+import {
+  compilePattern,
+  createAlternation,
+  DASH,
+  PAGE_KEYWORD,
+  SPACE,
+} from './patterns.js';
+
+/** Longest distance, in characters, between a label and its page. */
+export const MAX_REFERENCE_LENGTH = 260;
+
+const PAGE_NUMBER = '([1-9]\\d{0,2},\\d{3}|[1-9]\\d{0,4})(?![\\da-z])';
+const RANGE_END = `(?:${SPACE}${DASH}${SPACE}\\d{1,5})?`;
+const FURTHER_PAGES = `(?:${SPACE}(?:${DASH}|,|and|to|&)${SPACE}\\d{1,5}){0,4}`;
+const EXPLICIT_PAGE = `(?:at\\s{1,4})?${PAGE_KEYWORD}${SPACE}${PAGE_NUMBER}${RANGE_END}`;
+// "at 3" is a page only at the end of a clause: not "at 3 pm" or "at 10.30".
+const BARE_PAGE = `at\\s{1,4}${PAGE_NUMBER}${RANGE_END}(?=${SPACE}(?:[;()\\[\\]]|[.,](?!\\d)|and\\s\\d|n\\.|$))`;
+const PAGE = `(?:${EXPLICIT_PAGE}|${BARE_PAGE})`;
+
+const ADJACENT_PAGE_PATTERN = compilePattern(
+  `^[)\\]]?${SPACE}[,:]?${SPACE}[(\\[]?${PAGE}`,
+);
+const DESCRIBED_PAGE_PATTERN = compilePattern(
+  `(?:[,(]|\\)|\\s(?=at\\s|pp?\\.))${SPACE}${PAGE}`,
+);
+const DESCRIPTION_START_PATTERN = new RegExp(
+  `^${SPACE}(?:[,:(\\[]|${DASH})${SPACE}(?:[A-ZÀ-Þ\\d"“‘'¶§]|paras?\\b|dated\\b)`,
+);
+const OTHER_OWNER_PATTERN = compilePattern(
+  `^${FURTHER_PAGES}\\s{1,4}(?:of\\s{1,4}(?!\\d|(?:the\\s)?pdf)|above|below|supra|infra)`,
+);
+const PAGE_BEFORE_PATTERN = compilePattern(
+  `(?:^|[\\s(])${PAGE_KEYWORD}${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}`,
+  `(?:(\\s{1,4}of\\s{1,4})|,?${SPACE}[(\\[]|,${SPACE})$`,
+);
+
+/** Documents of the proceedings, whose page numbers are not the exhibit's. */
+const SUBMISSION_PATTERN = new RegExp(
+  `\\b${createAlternation(`
+    Memorial Rejoinder Reply Defence Defense Brief Submissions? Skeleton
+    Transcript Tr Statement\\sof\\sClaim Request\\sfor\\sArbitration
+  `)}\\b`,
+);
+const CROSS_REFERENCE_PATTERN = compilePattern(
+  `\\b${createAlternation(`
+    see cf compare contrast citing cited quoting quoted discussed referring
+    referred attached annexed enclosing reproduced but which whereas while
+  `)}\\b|,\\s{1,4}and\\b`,
+);
+const ABBREVIATION_PATTERN = compilePattern(
+  `\\b(?:[a-z]|${createAlternation(`
+    mr mrs ms dr prof capt messrs no nos vs art arts para paras vol ed cl sec ch
+    co inc ltd corp rev st jan feb mar apr jun jul aug sep sept oct nov dec
+  `)})\\.`,
+);
+// A semicolon, a full stop, a blank line, or a line that starts a footnote.
+const CLAUSE_BOUNDARY_PATTERN =
+  /;|[.?!]["”’)]?\d{0,3}\s|\n\s{0,4}\n|\n\d{1,3}\s(?!Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[A-Z]/;
+
+function splitClauses(text) {
+  return text
+    .replace(new RegExp(ABBREVIATION_PATTERN, 'gi'), '_')
+    .split(CLAUSE_BOUNDARY_PATTERN);
+}
+
+function hasUnopenedBracket(text) {
+  return /[)\]]./.test(text.replace(/\([^()]*\)|\[[^[\]]*\]/g, ''));
+}
+
+function isDescription(text) {
+  return (
+    DESCRIPTION_START_PATTERN.test(text) &&
+    splitClauses(`${text} `).length === 1 &&
+    !hasUnopenedBracket(text) &&
+    !SUBMISSION_PATTERN.test(text) &&
+    !CROSS_REFERENCE_PATTERN.test(text)
+  );
+}
+
+function parsePageNumber(digits) {
+  return Number(digits.replace(',', ''));
+}
+
+function createReference(match, textAfter) {
+  const endOffset = match.index + match[0].length;
+  return OTHER_OWNER_PATTERN.test(textAfter.slice(endOffset))
+    ? null
+    : {page: parsePageNumber(match[1] ?? match[2]), endOffset};
+}
+
+/**
+ * Reads the page in `textAfter` that directly follows a label: ", p. 3".
+ * @returns {{page: number, endOffset: number} | null}
+ */
+export function findAdjacentPage(textAfter) {
+  const match = ADJACENT_PAGE_PATTERN.exec(textAfter);
+  return match && createReference(match, textAfter);
+}
+
+/**
+ * Reads the page in `textAfter` that follows a description: ", Site diary, p. 3".
+ * @returns {{page: number, endOffset: number} | null}
+ */
+export function findDescribedPage(textAfter) {
+  const match = DESCRIBED_PAGE_PATTERN.exec(textAfter);
+  return match && isDescription(textAfter.slice(0, match.index))
+    ? createReference(match, textAfter)
+    : null;
+}
+
+/** Reads the page that ends `textBefore`: "Study, p. 25 (" or "page 3 of ". */
+export function findPageBefore(textBefore) {
+  const match = PAGE_BEFORE_PATTERN.exec(textBefore);
+  if (!match) {
+    return null;
+  }
+  const [, digits, possessive] = match;
+  const clause = splitClauses(textBefore.slice(0, match.index)).pop();
+  return possessive || !SUBMISSION_PATTERN.test(clause)
+    ? parsePageNumber(digits)
+    : null;
+}
