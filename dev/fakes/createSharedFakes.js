@@ -1,0 +1,54 @@
+import {createFakeBilling} from './billing';
+import {
+  createFakeAppState,
+  createFakeBattery,
+  createFakeKeyCommands,
+  createFakeLinks,
+  createFakeNetwork,
+  createFakeToggle,
+} from './deviceState';
+import {createFakeDownloader} from './downloader';
+import {createFakeExternalDisplay} from './externalDisplay';
+import {createFakeFilePicker} from './filePicker';
+import {createFakeKeychain} from './keychain';
+import {createFakeSettings} from './settings';
+import {createFakeClipboard, createFakeShare} from './sharing';
+
+/**
+ * The fakes that Jest and the preview construct alike. In each fake, the methods of the service
+ * come first, and the controls for tests follow after a blank line.
+ *
+ * @param systemUi Optional `showPrompt`, `showPicker`, `onCopy` and `onShare` callbacks.
+ */
+export function createSharedFakes({
+  driver,
+  fileSystem,
+  storage,
+  systemUi = {},
+}) {
+  const {showPrompt, showPicker, onCopy, onShare} = systemUi;
+  const network = createFakeNetwork();
+  return {
+    network,
+    appState: createFakeAppState(),
+    appSwitcherOverlay: createFakeToggle(),
+    battery: createFakeBattery(),
+    billing: createFakeBilling({storage}),
+    clipboard: createFakeClipboard({onCopy}),
+    config: {
+      defaultServerUrl: 'http://127.0.0.1:8080',
+      allowsInsecureServer: true,
+    },
+    crashReporter: {start() {}},
+    device: {platform: 'ios', systemMajorVersion: 18, appVersion: '1.0.0'},
+    downloader: createFakeDownloader({fileSystem, network}),
+    externalDisplay: createFakeExternalDisplay(),
+    filePicker: createFakeFilePicker({driver, fileSystem, showPicker}),
+    keepAwake: createFakeToggle(),
+    keychain: createFakeKeychain({storage, showPrompt}),
+    keyCommands: createFakeKeyCommands(),
+    links: createFakeLinks(),
+    settings: createFakeSettings({storage}),
+    share: createFakeShare({driver, onShare}),
+  };
+}

@@ -1,0 +1,55 @@
+import nodeCrypto from 'node:crypto';
+import {createElement} from 'react';
+import initSqlJs from 'sql.js';
+import {createCrypto} from 'services/crypto';
+import {createFakeArchive} from '../fakes/archive';
+import {createSharedFakes} from '../fakes/createSharedFakes';
+import {createFakeDatabase} from '../fakes/database';
+import {createFakeFileSystem} from '../fakes/fileSystem';
+import {createMemoryStorage} from '../fakes/memoryStorage';
+import {createDiskDriver} from '../fakes/node/diskDriver';
+import {nodePdfEnvironment} from '../fakes/node/pdfEnvironment';
+import {createNodeOcrWorker} from '../fakes/node/ocrWorker';
+import {openZipFile} from '../fakes/node/zipFile';
+import {createFakePdfReader} from '../fakes/pdfReader';
+import {createFakeTextRecognizer} from '../fakes/textRecognizer';
+import {createTemporaryDirectory, registerCleanup} from './cleanup';
+
+/**
+ * Returns a fake of every service, on real SQLite and a temporary directory. All state lives in
+ * the returned object, so a second store on the same services is a restart of the app.
+ */
+export function createTestServices(overrides = {}) {
+  const driver = createDiskDriver(createTemporaryDirectory());
+  const fileSystem = createFakeFileSystem(driver);
+  const database = createFakeDatabase({loadSqlJs: initSqlJs});
+  const pdfReader = createFakePdfReader({
+    driver,
+    fileSystem,
+    environment: nodePdfEnvironment,
+  });
+  const textRecognizer = createFakeTextRecognizer({
+    driver,
+    createWorker: createNodeOcrWorker,
+  });
+  registerCleanup(async () => {
+    await pdfReader.closeDocuments();
+    await textRecognizer.terminate();
+    await database.closeAll();
+  });
+
+  return {
+    ...createSharedFakes({driver, fileSystem, storage: createMemoryStorage()}),
+    database,
+    fileSystem,
+    pdfReader,
+    textRecognizer,
+    archive: createFakeArchive({fileSystem, openZip: openZipFile}),
+    crypto: createCrypto({...nodeCrypto, Buffer}),
+    PdfPreview: props =>
+      createElement('View', {testID: 'pdf-preview', ...props}),
+    CitationDragView: props =>
+      createElement('View', {testID: 'citation-drag-view', ...props}),
+    ...overrides,
+  };
+}
