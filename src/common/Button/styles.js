@@ -1,0 +1,36 @@
+import {StyleSheet} from 'react-native';
+import {colors} from 'theme/colors';
+import {radii, sizes} from 'theme/metrics';
+
+/** The colour of a button's label and icon, by variant. */
+export const contentColors = {
+  accent: colors.white,
+  navy: colors.white,
+  outline: colors.text,
+  plain: colors.text,
+  danger: colors.white,
+  onDark: colors.white,
+};
+
+export default StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    borderRadius: radii.control,
+  },
+  label: {flexShrink: 1},
+  accent: {backgroundColor: colors.accent},
+  navy: {backgroundColor: colors.navy},
+  outline: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+  },
+  plain: {},
+  danger: {backgroundColor: colors.error},
+  onDark: {borderWidth: 1, borderColor: colors.borderOnDark},
+});

@@ -1,0 +1,38 @@
+export const colors = Object.freeze({
+  navy: '#021526',
+  navyRaised: '#12304B',
+  textOnNavy: '#B8C4D0',
+  accent: '#CF3F1C',
+  logoAccent: '#F2522E',
+  selectedRow: '#FFEDE8',
+  canvas: '#F4F4F4',
+  pageBackdrop: '#E6E8EB',
+  card: '#FFFFFF',
+  divider: '#E4E4E4',
+  controlBorder: '#D5D9DD',
+  text: '#14212E',
+  secondaryText: '#5C6874',
+  white: '#FFFFFF',
+  black: '#000000',
+  success: '#1C7443',
+  successBackground: '#E2F1EC',
+  warning: '#8F5A00',
+  warningBackground: '#FFF4DE',
+  error: '#B3122B',
+  errorBackground: '#FCE9EC',
+  info: '#1B4A80',
+  infoBackground: '#E3ECF7',
+  textMatch: '#FFE98A',
+  scrim: 'rgba(2, 21, 38, 0.6)',
+  borderOnDark: 'rgba(255, 255, 255, 0.4)',
+  transparent: 'transparent',
+});
+
+/** Text and background pairs for badges and banners. */
+export const tones = Object.freeze({
+  neutral: {color: '#3B4753', backgroundColor: '#ECEDEF'},
+  info: {color: colors.info, backgroundColor: colors.infoBackground},
+  success: {color: '#17594A', backgroundColor: colors.successBackground},
+  warning: {color: colors.warning, backgroundColor: colors.warningBackground},
+  error: {color: colors.error, backgroundColor: colors.errorBackground},
+});
