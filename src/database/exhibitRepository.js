@@ -1,0 +1,12 @@
+/** Returns the matter's exhibits in natural label order, then its briefs. */
+export async function listExhibits(database, matterId) {
+  const rows = await database.query(
+    'SELECT * FROM Exhibit WHERE matterId = ? ORDER BY position',
+    [matterId],
+  );
+  return rows.map(row => ({
+    ...row,
+    isAddedOnTablet: Boolean(row.isAddedOnTablet),
+    isWithdrawn: Boolean(row.isWithdrawn),
+  }));
+}

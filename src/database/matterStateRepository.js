@@ -1,0 +1,16 @@
+export async function findMatterState(database, matterId, name) {
+  const [row] = await database.query(
+    'SELECT valueJson FROM MatterState WHERE matterId = ? AND name = ?',
+    [matterId, name],
+  );
+  return row ? JSON.parse(row.valueJson) : null;
+}
+
+export function saveMatterState(database, matterId, name, value) {
+  return database.executeBatch([
+    [
+      'INSERT OR REPLACE INTO MatterState (matterId, name, valueJson) VALUES (?, ?, ?)',
+      [matterId, name, JSON.stringify(value)],
+    ],
+  ]);
+}
