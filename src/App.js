@@ -1,0 +1,35 @@
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider as StoreProvider} from 'react-redux';
+import {OverlayHost} from 'common/Overlay/OverlayHost';
+import {WindowLayoutProvider} from 'common/WindowLayout/WindowLayoutProvider';
+import {AppStatusBar} from 'components/AppStatusBar/AppStatusBar';
+import {ToastHost} from 'components/ToastHost/ToastHost';
+import {ServicesContext} from 'hooks/useServices';
+import {AppNavigator} from 'navigation/AppNavigator';
+
+/** The entry point creates `services`, and `store` from them with `createStore`. */
+export function App({services, store}) {
+  const [queryClient] = useState(() => new QueryClient());
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <QueryClientProvider client={queryClient}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <WindowLayoutProvider>
+                <OverlayHost>
+                  <AppNavigator />
+                </OverlayHost>
+                <AppStatusBar />
+                <ToastHost />
+              </WindowLayoutProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,91 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LogOut from 'lucide-react-native/icons/log-out';
+import {View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {Backdrop} from 'common/Backdrop/Backdrop';
+import {Rail} from 'common/Rail/Rail';
+import {RailItem} from 'common/Rail/RailItem';
+import {useBackButton} from 'hooks/useBackButton';
+import {useWindowLayout} from 'hooks/useWindowLayout';
+import strings from 'localization/strings';
+import {
+  panelClosed,
+  selectActiveTab,
+  selectIsPanelOpen,
+  tabOpened,
+} from 'store/layout/slice';
+import {selectMatterId} from 'store/matter/selectors';
+import {matterClosed} from 'store/matter/slice';
+import {selectIsGuest} from 'store/workspace/slice';
+import styles from './styles';
+
+/** Rail order: exhibits, hearingList, chronology, search, notes. Each is `{name, icon, panel}`. */
+const TABS = [];
+
+function MatterRail() {
+  const dispatch = useDispatch();
+  const activeTab = useSelector(selectActiveTab);
+  const isPanelOpen = useSelector(selectIsPanelOpen);
+  const isGuest = useSelector(selectIsGuest);
+  return (
+    <Rail
+      footer={
+        <RailItem
+          icon={isGuest ? LogOut : LayoutGrid}
+          label={isGuest ? strings.matter.leaveSample : strings.matter.matters}
+          onPress={() => dispatch(matterClosed())}
+        />
+      }>
+      {TABS.map(({name, icon}) => {
+        const isActive = isPanelOpen && name === activeTab;
+        return (
+          <RailItem
+            icon={icon}
+            isActive={isActive}
+            key={name}
+            label={strings.matter.tabs[name]}
+            onPress={() => dispatch(isActive ? panelClosed() : tabOpened(name))}
+          />
+        );
+      })}
+    </Rail>
+  );
+}
+
+function MatterPanes() {
+  const dispatch = useDispatch();
+  const {isCompact} = useWindowLayout();
+  const activeTab = useSelector(selectActiveTab);
+  const isPanelOpen = useSelector(selectIsPanelOpen);
+  const ActivePanel = TABS.find(tab => tab.name === activeTab)?.panel;
+  useBackButton(() => dispatch(matterClosed()));
+  return (
+    <View style={styles.panes}>
+      <View style={styles.viewer} />
+      {isPanelOpen && isCompact && (
+        <Backdrop
+          onDismiss={() => dispatch(panelClosed())}
+          style={styles.backdrop}
+        />
+      )}
+      {isPanelOpen && ActivePanel && (
+        <View style={[styles.panel, isCompact && styles.overlaidPanel]}>
+          <ActivePanel />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function MatterHome() {
+  const matterId = useSelector(selectMatterId);
+  return (
+    <View style={styles.screen}>
+      <MatterRail />
+      <SafeAreaView edges={['top', 'right', 'bottom']} style={styles.content}>
+        {matterId && <MatterPanes key={matterId} />}
+      </SafeAreaView>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import {StyleSheet} from 'react-native';
+import {colors} from 'theme/colors';
+import {shadows, sizes} from 'theme/metrics';
+
+export default StyleSheet.create({
+  screen: {flex: 1, flexDirection: 'row'},
+  content: {flex: 1, backgroundColor: colors.card},
+  // Reversed, so that the panel is drawn last and can overlay the Viewer.
+  panes: {flex: 1, flexDirection: 'row-reverse'},
+  viewer: {flex: 1},
+  panel: {
+    width: sizes.panel,
+    maxWidth: '100%',
+    borderRightWidth: 1,
+    borderRightColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  overlaidPanel: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    boxShadow: shadows.floating,
+  },
+  backdrop: {backgroundColor: colors.scrim, opacity: 0.4},
+});

@@ -1,0 +1,46 @@
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Text} from 'common/Text/Text';
+import {useKeyboardOverlap} from 'hooks/useKeyboardOverlap';
+import {selectMatter} from 'store/matter/selectors';
+import {colors} from 'theme/colors';
+import styles from './styles';
+
+/**
+ * The frame of a rail tab: the matter's title, `title` with `summary` and `action` beside it,
+ * `controls` such as a filter, the list in `children`, and `footer`.
+ */
+export function Panel({title, summary, action, controls, footer, children}) {
+  const matterTitle = useSelector(state => selectMatter(state)?.title);
+  const {viewRef, overlapHeight} = useKeyboardOverlap();
+  return (
+    <View
+      aria-label={title}
+      collapsable={false}
+      ref={viewRef}
+      role="region"
+      style={[styles.panel, {paddingBottom: overlapHeight}]}>
+      <View style={styles.header}>
+        <Text color={colors.secondaryText} numberOfLines={1} variant="caption">
+          {matterTitle}
+        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            numberOfLines={1}
+            role="heading"
+            style={styles.title}
+            variant="title">
+            {title}
+          </Text>
+          <Text color={colors.secondaryText} variant="caption">
+            {summary}
+          </Text>
+          {action && <View style={styles.action}>{action}</View>}
+        </View>
+      </View>
+      {controls && <View style={styles.controls}>{controls}</View>}
+      <View style={styles.body}>{children}</View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}

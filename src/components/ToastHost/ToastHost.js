@@ -1,0 +1,76 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button} from 'common/Button/Button';
+import {Icon} from 'common/Icon/Icon';
+import {Text} from 'common/Text/Text';
+import {selectToast} from 'store/toast/slice';
+import {colors} from 'theme/colors';
+import styles from './styles';
+
+const TONE_ICONS = {info: Info, success: CircleCheck, error: CircleAlert};
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 10000;
+const PAGE_STRIP_CLEARANCE = 108;
+
+function ToastCard({toast: {tone, message, button}}) {
+  const dispatch = useDispatch();
+  return (
+    <View
+      role="alert"
+      style={[styles.card, tone === 'error' && styles.errorCard]}>
+      <Icon color={colors.white} icon={TONE_ICONS[tone]} />
+      <Text color={colors.white} style={styles.message}>
+        {message}
+      </Text>
+      {button && (
+        <Button
+          label={button.label}
+          onPress={() => {
+            Toast.hide();
+            dispatch(button.action);
+          }}
+          style={styles.button}
+          variant="onDark"
+        />
+      )}
+    </View>
+  );
+}
+
+const toastRenderers = {
+  card: ({isVisible, props}) => isVisible && <ToastCard toast={props} />,
+};
+
+export function ToastHost() {
+  const toast = useSelector(selectToast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      Toast.hide();
+      return;
+    }
+    const needsAttention = toast.tone === 'error' || toast.button;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    Toast.show({
+      type: 'card',
+      props: toast,
+      visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    });
+  }, [toast]);
+
+  return (
+    <Toast
+      bottomOffset={insets.bottom + PAGE_STRIP_CLEARANCE}
+      config={toastRenderers}
+      position="bottom"
+      type="card"
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import device from './device/slice';
+import layout from './layout/slice';
+import matter, {matterClosed, matterOpened} from './matter/slice';
+import toast from './toast/slice';
+import workspace, {workspaceRequested} from './workspace/slice';
+
+/** State that lasts as long as the app runs. */
+const appReducers = {
+  device,
+  toast,
+  workspace,
+};
+
+/** State that is discarded when the account changes. */
+const workspaceReducers = {};
+
+/** State that is discarded when a matter opens or closes. */
+const matterReducers = {
+  layout,
+  matter,
+};
+
+const combinedReducer = combineReducers({
+  ...appReducers,
+  ...workspaceReducers,
+  ...matterReducers,
+});
+
+function keepSlices(state, reducers) {
+  return Object.fromEntries(
+    Object.keys(reducers).map(name => [name, state[name]]),
+  );
+}
+
+function discardEndedState(state, action) {
+  if (workspaceRequested.match(action)) {
+    return keepSlices(state, appReducers);
+  }
+  if (matterOpened.match(action) || matterClosed.match(action)) {
+    return keepSlices(state, {...appReducers, ...workspaceReducers});
+  }
+  return state;
+}
+
+export function rootReducer(state, action) {
+  return combinedReducer(discardEndedState(state, action), action);
+}

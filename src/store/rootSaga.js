@@ -1,0 +1,20 @@
+import {all, call} from 'redux-saga/effects';
+import {accountSaga} from './account/saga';
+import {deviceSaga} from './device/saga';
+import {matterSaga} from './matter/saga';
+import {watchWorkspace} from './workspace/saga';
+
+/**
+ * These run while a workspace is open, with `workspace` in their context, and start before
+ * `workspaceOpened` is dispatched. An uncaught error closes the workspace, so each worker handles
+ * its own, usually through `withFailureToast`.
+ */
+const workspaceSagas = [matterSaga];
+
+export function* rootSaga() {
+  yield all([
+    call(watchWorkspace, workspaceSagas),
+    call(deviceSaga),
+    call(accountSaga),
+  ]);
+}
