@@ -3,6 +3,8 @@ export const NavigationCause = Object.freeze({
   GO_TO: 'goTo',
   PAGE_TURN: 'pageTurn',
   STOP: 'stop',
+  /** A stop that was made on an earlier version of its exhibit. */
+  UNCONFIRMED_STOP: 'unconfirmedStop',
   /** A tap on a row of Exhibits, Chronology or Shown today. */
   EXHIBIT_LIST: 'exhibitList',
   /** A tap on a citation on the open page. */

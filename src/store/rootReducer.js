@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import device from './device/slice';
+import display from './display/slice';
 import layout from './layout/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
 import toast from './toast/slice';
@@ -8,6 +9,7 @@ import workspace, {workspaceRequested} from './workspace/slice';
 /** State that lasts as long as the app runs. */
 const appReducers = {
   device,
+  display,
   toast,
   workspace,
 };
