@@ -3,13 +3,16 @@ import device from './device/slice';
 import display from './display/slice';
 import layout from './layout/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
+import stylus from './stylus/slice';
 import toast from './toast/slice';
+import viewer from './viewer/slice';
 import workspace, {workspaceRequested} from './workspace/slice';
 
 /** State that lasts as long as the app runs. */
 const appReducers = {
   device,
   display,
+  stylus,
   toast,
   workspace,
 };
@@ -21,6 +24,7 @@ const workspaceReducers = {};
 const matterReducers = {
   layout,
   matter,
+  viewer,
 };
 
 const combinedReducer = combineReducers({

@@ -2,6 +2,9 @@ import {all, call} from 'redux-saga/effects';
 import {accountSaga} from './account/saga';
 import {deviceSaga} from './device/saga';
 import {matterSaga} from './matter/saga';
+import {stylusSaga} from './stylus/saga';
+import {lastMatterSaga} from './viewer/lastMatterSaga';
+import {viewerSaga} from './viewer/saga';
 import {watchWorkspace} from './workspace/saga';
 
 /**
@@ -9,12 +12,13 @@ import {watchWorkspace} from './workspace/saga';
  * `workspaceOpened` is dispatched. An uncaught error closes the workspace, so each worker handles
  * its own, usually through `withFailureToast`.
  */
-const workspaceSagas = [matterSaga];
+const workspaceSagas = [matterSaga, viewerSaga, lastMatterSaga];
 
 export function* rootSaga() {
   yield all([
     call(watchWorkspace, workspaceSagas),
     call(deviceSaga),
+    call(stylusSaga),
     call(accountSaga),
   ]);
 }
