@@ -1,4 +1,4 @@
-import {formatLabel, ORDINAL_SUFFIXES} from '../label.js';
+import {findCandidates, findListContinuation} from './candidates.js';
 import {
   continuesCode,
   hasForeignNoun,
@@ -6,51 +6,14 @@ import {
   startsCode,
 } from './labelContext.js';
 import {findAdjacentPage, MAX_REFERENCE_LENGTH} from './pageReference.js';
-import {
-  compilePattern,
-  createAlternation,
-  DASH,
-  EXHIBIT_KEYWORD,
-  SPACE,
-} from './patterns.js';
+import {compilePattern, DASH, SPACE} from './patterns.js';
 
 const MAX_SEPARATOR_LENGTH = 16;
-const LANGUAGE_TAG = createAlternation(`
-  eng spa esp fra fre deu ger por rus ita ara chi zho en es fr de pt ru
-`);
 const LIST_SEPARATOR_PATTERN = compilePattern(
   `^,?${SPACE}(?:and|or|to|through|&|/|${DASH})?${SPACE}$`,
 );
-const PLURAL_KEYWORD_PATTERN = /[sx]$/i;
+const PLURAL_KEYWORD_PATTERN = /(?:s|xx)$/i;
 const LETTER_PATTERN = /[a-zà-öø-ž]/i;
-
-function compileLabelPattern(prefixes) {
-  return new RegExp(
-    [
-      `\\b(?:(${EXHIBIT_KEYWORD})\\.?${SPACE}(?:nos?\\.?${SPACE})?)?`,
-      `(${prefixes.join('|')})(\\s?${DASH}${SPACE}|\\s?)(\\d{1,6})`,
-      `(?:(?:\\s|${DASH})?(${ORDINAL_SUFFIXES.join('|')})|([a-z]))?`,
-      `(?:(?:${DASH}|_)${LANGUAGE_TAG})?(?![a-z\\d])`,
-    ].join(''),
-    'gi',
-  );
-}
-
-function createCandidate(match) {
-  const [source, keyword, prefix, separator, digits, ordinal, letter] = match;
-  return {
-    label: formatLabel({
-      prefix: prefix.toUpperCase(),
-      number: Number(digits),
-      suffix: (ordinal ?? letter ?? '').toLowerCase(),
-    }),
-    startIndex: match.index,
-    endIndex: match.index + source.length,
-    keyword,
-    separator,
-    isUpperCase: prefix === prefix.toUpperCase(),
-  };
-}
 
 /** Whether only a list or range separator stands between two candidates. */
 function areListed(text, first, second) {
@@ -81,9 +44,7 @@ function hasCitationForm(text, candidate) {
  */
 function classifyCandidate(text, candidate, {previousKind, hasNext, labels}) {
   if (candidate.keyword) {
-    return PLURAL_KEYWORD_PATTERN.test(candidate.keyword.replace(/^ex/i, ''))
-      ? 'list'
-      : 'citation';
+    return PLURAL_KEYWORD_PATTERN.test(candidate.keyword) ? 'list' : 'citation';
   }
   if (
     previousKind === 'foreign' ||
@@ -109,12 +70,9 @@ function classifyCandidate(text, candidate, {previousKind, hasNext, labels}) {
  * @returns {{label: string, startIndex: number, endIndex: number, isCitation: boolean}[]}
  */
 export function findLabels(text, {prefixes, labels}) {
-  const candidates = Array.from(
-    text.matchAll(compileLabelPattern(prefixes)),
-    createCandidate,
-  );
+  const candidates = findCandidates(text, {prefixes, labels});
   let kind = null;
-  return candidates.map((candidate, index) => {
+  return candidates.flatMap((candidate, index) => {
     const isListed = areListed(text, candidates[index - 1], candidate);
     kind = classifyCandidate(text, candidate, {
       previousKind: isListed ? kind : null,
@@ -123,6 +81,11 @@ export function findLabels(text, {prefixes, labels}) {
     });
     const {label, startIndex, endIndex} = candidate;
     const isCitation = kind === 'citation' || kind === 'list';
-    return {label, startIndex, endIndex, isCitation};
+    const continuation =
+      kind === 'list' ? findListContinuation(text, candidate, labels) : [];
+    return [{label, startIndex, endIndex}, ...continuation].map(member => ({
+      ...member,
+      isCitation,
+    }));
   });
 }

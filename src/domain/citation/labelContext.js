@@ -9,22 +9,25 @@ const LEADING_NOUN = createAlternation(`
   annex annexe appendix schedule table figure fig model type class grade series
   part item unit zone district route highway road runway gate room suite block
   lot plot parcel berth well flight vitamin refrigerant standard code serial
-  permit licence license boeing lockheed
+  permit licence license boeing lockheed motorway docket patent tank cell pier
 `);
 
 /** Nouns that make the preceding identifier a product or zoning code. */
 const TRAILING_NOUN = createAlternation(`
   aircraft airplane aeroplane plane helicopter jet transport cargo hercules
   missile rocket explosive refrigerant gas insulation concrete visa zone zoning
-  district highway form model engine
+  district highway motorway road form model engine isotope dating analysis
 `);
 
 const LEADING_NOUN_PATTERN = compilePattern(
-  `(?:\\b${LEADING_NOUN}s?|\\b(?:nos?|c|ch|art|fig)\\.|\\bnumber|\\bn[o°º]|#)${SPACE}$`,
+  `(?:\\b${LEADING_NOUN}s?|\\b(?:nos?|c|ch|art|fig)\\.|\\b(?:number|zoned|an?)|\\bn[o°º]|#)${SPACE}$`,
 );
 const TRAILING_NOUN_PATTERN = new RegExp(`^\\s{1,4}${TRAILING_NOUN}s?\\b`);
 const CODE_START_PATTERN = compilePattern(`[a-z\\d](?:${DASH}|[/_])$`);
-const CODE_END_PATTERN = compilePattern(`^(?:${DASH}[a-z\\d]|[/_.]\\d)`);
+// A number between a full stop and a capital is a footnote mark, not part of a code.
+const CODE_END_PATTERN = new RegExp(
+  `^(?:${DASH}[A-Za-z\\d]|[/_]\\d|\\.(?!\\d{1,3}\\s[A-Z])\\d)`,
+);
 const CITING_CUE_PATTERN = compilePattern(
   `(?:[(\\[;]|\\b(?:see|also|in|at|cf\\.))${SPACE}$`,
 );

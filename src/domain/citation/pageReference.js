@@ -9,28 +9,39 @@ import {
 /** Longest distance, in characters, between a label and its page. */
 export const MAX_REFERENCE_LENGTH = 260;
 
-const PAGE_NUMBER = '([1-9]\\d{0,2},\\d{3}|[1-9]\\d{0,4})(?![\\da-z])';
+const PAGE_NUMBER =
+  '([1-9]\\d{0,2},\\d{3}|[1-9]\\d{0,4})(?=ff?\\b|[^\\da-z]|$)';
 const RANGE_END = `(?:${SPACE}${DASH}${SPACE}\\d{1,5})?`;
 const FURTHER_PAGES = `(?:${SPACE}(?:${DASH}|,|and|to|&)${SPACE}\\d{1,5}){0,4}`;
 const EXPLICIT_PAGE = `(?:at\\s{1,4})?${PAGE_KEYWORD}${SPACE}${PAGE_NUMBER}${RANGE_END}`;
-// "at 3" is a page only at the end of a clause: not "at 3 pm" or "at 10.30".
-const BARE_PAGE = `at\\s{1,4}${PAGE_NUMBER}${RANGE_END}(?=${SPACE}(?:[;()\\[\\]]|[.,](?!\\d)|and\\s\\d|n\\.|$))`;
+const REPORTING_VERB = createAlternation(`
+  shows states says records confirms provides reads notes explains is was
+`);
+// "at 3" is a page only where the citation ends: not in "at 3 pm" or "at 10.30".
+const BARE_PAGE = `at\\s{1,4}${PAGE_NUMBER}${RANGE_END}(?=${SPACE}(?:[;()\\[\\]]|[.,](?!\\d)|and\\s\\d|n\\.|${REPORTING_VERB}\\b|$))`;
 const PAGE = `(?:${EXPLICIT_PAGE}|${BARE_PAGE})`;
 
 const ADJACENT_PAGE_PATTERN = compilePattern(
-  `^[)\\]]?${SPACE}[,:]?${SPACE}[(\\[]?${PAGE}`,
+  `^[)\\]]?${SPACE}[,:/]?${SPACE}[(\\[]?${PAGE}`,
+);
+const PDF_PAGE_PATTERN = compilePattern(
+  `^${SPACE}[,(\\[]${SPACE}pdf${SPACE}${EXPLICIT_PAGE}`,
 );
 const DESCRIBED_PAGE_PATTERN = compilePattern(
   `(?:[,(]|\\)|\\s(?=at\\s|pp?\\.))${SPACE}${PAGE}`,
 );
+const LOWER_CASE_DESCRIPTION = createAlternation(`
+  paras? paragraphs? clause dated letter e-?mails? minutes memo memorandum
+  report notice invoice agreement contract draft extract
+`);
 const DESCRIPTION_START_PATTERN = new RegExp(
-  `^${SPACE}(?:[,:(\\[]|${DASH})${SPACE}(?:[A-ZÀ-Þ\\d"“‘'¶§]|paras?\\b|dated\\b)`,
+  `^${SPACE}(?:[,:(\\[]|${DASH})${SPACE}(?:[A-ZÀ-Þ\\d"“‘'¶§]|${LOWER_CASE_DESCRIPTION}\\b)`,
 );
 const OTHER_OWNER_PATTERN = compilePattern(
   `^${FURTHER_PAGES}\\s{1,4}(?:of\\s{1,4}(?!\\d|(?:the\\s)?pdf)|above|below|supra|infra)`,
 );
 const PAGE_BEFORE_PATTERN = compilePattern(
-  `(?:^|[\\s(])${PAGE_KEYWORD}${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}`,
+  `(?:(?:^|[\\s(])${PAGE_KEYWORD}|,${SPACE}at)${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}`,
   `(?:(\\s{1,4}of\\s{1,4})|,?${SPACE}[(\\[]|,${SPACE})$`,
 );
 
@@ -41,25 +52,27 @@ const SUBMISSION_PATTERN = new RegExp(
     Transcript Tr Statement\\sof\\sClaim Request\\sfor\\sArbitration
   `)}\\b`,
 );
-const CROSS_REFERENCE_PATTERN = compilePattern(
+/** Words that turn a description into a sentence, or towards another document. */
+const PROSE_PATTERN = compilePattern(
   `\\b${createAlternation(`
     see cf compare contrast citing cited quoting quoted discussed referring
     referred attached annexed enclosing reproduced but which whereas while
+    is are was were has had
   `)}\\b|,\\s{1,4}and\\b`,
 );
 const ABBREVIATION_PATTERN = compilePattern(
   `\\b(?:[a-z]|${createAlternation(`
     mr mrs ms dr prof capt messrs no nos vs art arts para paras vol ed cl sec ch
-    co inc ltd corp rev st jan feb mar apr jun jul aug sep sept oct nov dec
+    co inc ltd corp rev st tr jan feb mar apr jun jul aug sep sept oct nov dec
   `)})\\.`,
 );
 // A semicolon, a full stop, a blank line, or a line that starts a footnote.
 const CLAUSE_BOUNDARY_PATTERN =
-  /;|[.?!]["”’)]?\d{0,3}\s|\n\s{0,4}\n|\n\d{1,3}\s(?!Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[A-Z]/;
+  /;|[.?!]["”’)]?(?:\s|\d{1,3}\s[A-Z])|\n\s{0,4}\n|\n\d{1,3}\s(?!Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[A-Z]/;
 
 function splitClauses(text) {
   return text
-    .replace(new RegExp(ABBREVIATION_PATTERN, 'gi'), '_')
+    .replace(new RegExp(ABBREVIATION_PATTERN, 'gi'), word => word.slice(0, -1))
     .split(CLAUSE_BOUNDARY_PATTERN);
 }
 
@@ -73,7 +86,7 @@ function isDescription(text) {
     splitClauses(`${text} `).length === 1 &&
     !hasUnopenedBracket(text) &&
     !SUBMISSION_PATTERN.test(text) &&
-    !CROSS_REFERENCE_PATTERN.test(text)
+    !PROSE_PATTERN.test(text)
   );
 }
 
@@ -83,9 +96,13 @@ function parsePageNumber(digits) {
 
 function createReference(match, textAfter) {
   const endOffset = match.index + match[0].length;
-  return OTHER_OWNER_PATTERN.test(textAfter.slice(endOffset))
-    ? null
-    : {page: parsePageNumber(match[1] ?? match[2]), endOffset};
+  const remainder = textAfter.slice(endOffset);
+  if (OTHER_OWNER_PATTERN.test(remainder)) {
+    return null;
+  }
+  // Links open PDF pages, so "p. 2 (PDF p. 12)" means page 12.
+  const digits = PDF_PAGE_PATTERN.exec(remainder)?.[1] ?? match[1] ?? match[2];
+  return {page: parsePageNumber(digits), endOffset};
 }
 
 /**

@@ -1,0 +1,72 @@
+import {findCitations} from './findCitations.js';
+import furtherForms from './fixtures/furtherForms.json';
+import submissionForms from './fixtures/submissionForms.json';
+
+const PREFIXES = 'C R CL RL CLA RLA CWS RWS CER RER'.split(' ');
+const MATTER = {prefixes: PREFIXES, labels: new Set(['C-41', 'R-7'])};
+
+function findTargets(text, matter = MATTER) {
+  return findCitations(text, matter).map(({label, page}) => ({label, page}));
+}
+
+function findCitedText(text) {
+  return findCitations(text, MATTER).map(({startIndex, endIndex}) =>
+    text.slice(startIndex, endIndex),
+  );
+}
+
+// Both sets are invented sentences, model-labelled.
+describe.each([
+  ['forms of real submissions', submissionForms],
+  ['further forms', furtherForms],
+])('%s', (_, sentences) => {
+  const labels = new Set(
+    sentences.flatMap(({expected}) => expected.map(({label}) => label)),
+  );
+
+  test.each(sentences)('$description', ({text, expected}) => {
+    expect(findTargets(text, {prefixes: PREFIXES, labels})).toEqual(expected);
+  });
+});
+
+describe('a label that the matter lacks', () => {
+  test('is a citation after "Exhibit"', () => {
+    expect(findTargets('See Exhibit C-99, p. 2.')).toEqual([
+      {label: 'C-99', page: 2},
+    ]);
+  });
+
+  test('is a citation in a list after "Exhibits"', () => {
+    expect(findCitedText('See Exhibits C-41 and C-99.')).toEqual([
+      'Exhibits C-41',
+      'C-99',
+    ]);
+  });
+
+  test('is no citation by itself', () => {
+    expect(findTargets('See C-99, p. 2.')).toEqual([]);
+  });
+
+  test('does not pass its page to the next label', () => {
+    expect(findTargets('See C-99, p. 2 (R-7).')).toEqual([
+      {label: 'R-7', page: 1},
+    ]);
+  });
+});
+
+describe('the range of a citation', () => {
+  test('covers the keyword, the label and an adjacent page', () => {
+    expect(findCitedText('As shown (Exhibit C-41, pp. 3-5).')).toEqual([
+      'Exhibit C-41, pp. 3-5',
+    ]);
+  });
+
+  test('excludes a description', () => {
+    expect(findCitedText('R-7, Notice of delay, p. 2.')).toEqual(['R-7']);
+  });
+});
+
+test('a matter without prefixes has no citations', () => {
+  const matter = {prefixes: [], labels: new Set()};
+  expect(findTargets('Exhibit 41, p. 3', matter)).toEqual([]);
+});
