@@ -1,0 +1,203 @@
+import {rm} from 'node:fs/promises';
+import path from 'node:path';
+import {getExhibitId, parseLabel} from '../src/domain/label.js';
+import {
+  BUNDLE_LIMITS,
+  BundleFormatError,
+  FORMAT_VERSION,
+} from '../src/domain/manifest.js';
+import {writeJsonFile} from './atomicFile.js';
+import {linkBriefs} from './linkBriefs.js';
+import {
+  applyMatterOptions,
+  assignBriefIds,
+  assignPrefixes,
+  readMatterFile,
+  writeMatterFile,
+} from './matterFile.js';
+import {AnalysisCache} from './pdf/analysisCache.js';
+import {analyzeDocuments} from './pdf/analyzeDocuments.js';
+import {InputError, Report} from './report.js';
+import {listFiles} from './source/listFiles.js';
+import {readSource} from './source/readSource.js';
+import {writeBundle} from './writeBundle.js';
+
+// The cache holds the documents' text, so it stays beside them.
+const CACHE_DIRECTORY_NAME = '.adduce-cache';
+
+function getPrefixes({parties}) {
+  return parties.flatMap(party => party.prefixes);
+}
+
+function checkSize(documents, report) {
+  const byteCount = documents.reduce((total, {file}) => total + file.size, 0);
+  if (documents.length === 0 && report.errors.length === 0) {
+    throw new InputError('The folder has no exhibits and no briefs.');
+  }
+  if (
+    documents.filter(({label}) => label).length > BUNDLE_LIMITS.exhibitCount
+  ) {
+    throw new InputError(
+      `A bundle holds at most ${BUNDLE_LIMITS.exhibitCount} exhibits.`,
+    );
+  }
+  if (byteCount > BUNDLE_LIMITS.bundleBytes) {
+    throw new InputError(
+      `A bundle holds at most ${BUNDLE_LIMITS.bundleBytes / 1e9} GB.`,
+    );
+  }
+}
+
+function createManifest({matter, exhibits, briefs, links}) {
+  const {id, title, caseNumber, revision, encrypted, syncKey, parties} = matter;
+  const describeDocument = ({analysis, ...document}) => ({
+    ...document,
+    ...analysis,
+  });
+  return {
+    formatVersion: FORMAT_VERSION,
+    matter: {
+      id,
+      title,
+      caseNumber,
+      revision: revision + 1,
+      ...(encrypted && {syncKey}),
+    },
+    parties,
+    exhibits: exhibits.map(exhibit => ({
+      ...describeDocument(exhibit),
+      id: getExhibitId(id, exhibit.label),
+    })),
+    briefs: briefs.map(describeDocument),
+    links,
+  };
+}
+
+/** Writes what the server may know of an encrypted bundle. It reads a plain one's manifest. */
+async function writeMetadata(
+  outputPath,
+  {id, title, caseNumber, revision, syncKey},
+) {
+  const metadataPath = `${outputPath}.metadata.json`;
+  if (syncKey) {
+    await writeJsonFile(metadataPath, {id, title, caseNumber, revision});
+  } else {
+    await rm(metadataPath, {force: true});
+  }
+}
+
+async function buildBundle(options, report) {
+  const {
+    directory,
+    outputPath,
+    indexPath,
+    dateOrder,
+    getPassphrase,
+    onProgress,
+  } = options;
+  if (path.extname(outputPath) !== '.adduce') {
+    throw new InputError(
+      `The bundle's name must end in ".adduce", unlike "${outputPath}".`,
+    );
+  }
+  const files = listFiles(directory, report);
+  const matter = applyMatterOptions(await readMatterFile(directory), options);
+  const passphrase = matter.encrypted ? await getPassphrase() : undefined;
+  if (matter.encrypted && !passphrase) {
+    throw new InputError('This matter is encrypted and needs a passphrase.');
+  }
+  const sources = await readSource(
+    {files, indexPath, dateOrder, prefixes: getPrefixes(matter)},
+    report,
+  );
+  checkSize(sources, report);
+
+  const cache = new AnalysisCache(
+    options.cacheDirectory ?? path.join(directory, CACHE_DIRECTORY_NAME),
+  );
+  const documents = await analyzeDocuments(
+    {
+      documents: sources,
+      cache,
+      onProgress: fraction => onProgress?.('reading', fraction),
+    },
+    report,
+  );
+  const exhibits = documents.filter(({label}) => label);
+  const briefDocuments = documents.filter(({label}) => !label);
+  const exhibitPrefixes = exhibits.map(({label}) => parseLabel(label).prefix);
+  matter.parties = assignPrefixes(matter.parties, exhibitPrefixes, report);
+  matter.briefs = assignBriefIds(
+    matter,
+    briefDocuments.map(({file, analysis}) => ({
+      file: file.relativePath,
+      sha256: analysis.sha256,
+    })),
+  );
+  const briefs = briefDocuments.map((brief, index) => ({
+    ...brief,
+    id: matter.briefs[index].id,
+  }));
+  const links = linkBriefs(
+    {
+      matterId: matter.id,
+      briefs,
+      exhibits,
+      prefixes: getPrefixes(matter),
+      readLayout: ({analysis}) => cache.readLayout(analysis),
+    },
+    report,
+  );
+  if (report.errors.length > 0) {
+    return;
+  }
+
+  // The matter's id and key are saved first, so that no bundle exists whose successor lacks them.
+  await writeMatterFile(directory, matter);
+  const manifest = await writeBundle({
+    outputPath,
+    passphrase,
+    manifest: createManifest({matter, exhibits, briefs, links}),
+    documents: documents.map(({file, analysis}) => ({
+      ...analysis,
+      pdf: file.path,
+      text: cache.getPath(analysis.textSha256),
+    })),
+    onProgress: fraction => onProgress?.('writing', fraction),
+  });
+  await writeMatterFile(directory, {
+    ...matter,
+    revision: manifest.matter.revision,
+  });
+  await writeMetadata(outputPath, manifest.matter);
+  report.manifest = manifest;
+}
+
+/**
+ * Builds the next revision of the matter in `options.directory`. If the report has `errors`,
+ * no bundle was written.
+ * @param {object} options
+ * @param {string} options.directory
+ * @param {string} options.outputPath
+ * @param {string} [options.indexPath] By default, the index is searched for in `directory`.
+ * @param {string} [options.title]
+ * @param {string} [options.caseNumber]
+ * @param {'dmy' | 'mdy'} [options.dateOrder]
+ * @param {boolean} [options.encrypt]
+ * @param {() => Promise<string>} [options.getPassphrase] Called if the matter is encrypted.
+ * @param {string} [options.cacheDirectory]
+ * @param {(step: 'reading' | 'writing', fraction: number) => void} [options.onProgress]
+ * @returns {Promise<Report>}
+ */
+export async function createBundle(options) {
+  const report = new Report();
+  try {
+    await buildBundle(options, report);
+  } catch (error) {
+    if (!(error instanceof InputError || error instanceof BundleFormatError)) {
+      throw error;
+    }
+    report.errors.push(error.message);
+  }
+  return report;
+}

@@ -1,0 +1,116 @@
+// The task that a worker thread runs for one PDF.
+import {readFileSync, writeFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import path from 'node:path';
+import {getDocument, OPS} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {needsOcr} from '../../src/domain/pageText.js';
+import {hashBytes} from '../hash.js';
+import {getPageLinks, getPageText, getPageWords} from './pageContent.js';
+
+const PDFJS_DIRECTORY = path
+  .dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'))
+  .replaceAll('\\', '/');
+/** Filing stamps and Bates numbers lie within this fraction of the page from an edge. */
+const STAMP_MARGIN_FRACTION = 0.08;
+const NON_COMMENT_SUBTYPES = [
+  'Link',
+  'Popup',
+  'Widget',
+  'Watermark',
+  'PrinterMark',
+];
+
+/** A stamp without a note is an exhibit sticker, not a comment. */
+function isComment({subtype, contentsObj}) {
+  return subtype === 'Stamp'
+    ? Boolean(contentsObj?.str)
+    : !NON_COMMENT_SUBTYPES.includes(subtype);
+}
+
+async function analyzePage(page, {isBrief, maxTextLength}) {
+  const {text, bodyText} = await getPageText(page, STAMP_MARGIN_FRACTION);
+  const annotations = await page.getAnnotations({intent: 'any'});
+  const layout = isBrief
+    ? {words: await getPageWords(page, OPS), links: await getPageLinks(page)}
+    : null;
+  page.cleanup();
+  return {
+    content: {text: text.slice(0, maxTextLength), needsOcr: needsOcr(bodyText)},
+    isTruncated: text.length > maxTextLength,
+    hasComments: annotations.some(isComment),
+    layout,
+  };
+}
+
+async function analyzePages(bytes, options) {
+  const loadingTask = getDocument({
+    data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length),
+    cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
+    standardFontDataUrl: `${PDFJS_DIRECTORY}/standard_fonts/`,
+    isEvalSupported: false,
+    // Nothing is rendered, so no image is decoded.
+    maxImageSize: 0,
+    verbosity: 0,
+  });
+  try {
+    const pdf = await loadingTask.promise;
+    const pages = [];
+    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+      pages.push(await analyzePage(await pdf.getPage(pageNumber), options));
+    }
+    return pages;
+  } finally {
+    await loadingTask.destroy();
+  }
+}
+
+/** Stores `value` as JSON under its hash, which it returns. */
+function writeCacheFile(cacheDirectory, value) {
+  const bytes = Buffer.from(JSON.stringify(value));
+  const sha256 = hashBytes(bytes);
+  writeFileSync(path.join(cacheDirectory, sha256), bytes);
+  return sha256;
+}
+
+function findPageNumbers(pages, predicate) {
+  return pages.flatMap((page, index) => (predicate(page) ? [index + 1] : []));
+}
+
+/**
+ * Writes the text file of the PDF at `filePath` to `cacheDirectory`, and for a brief its words
+ * and links. Returns their hashes and a summary, or `{failure}` with an error's code or name.
+ */
+export default async function analyzePdf({
+  filePath,
+  cacheDirectory,
+  ...options
+}) {
+  let sha256;
+  let pages;
+  try {
+    const bytes = readFileSync(filePath);
+    sha256 = hashBytes(bytes);
+    pages = await analyzePages(bytes, options);
+  } catch (error) {
+    return {failure: typeof error.code === 'string' ? error.code : error.name};
+  }
+  if (pages.length === 0) {
+    return {failure: 'InvalidPDFException'};
+  }
+  return {
+    sha256,
+    pageCount: pages.length,
+    textSha256: writeCacheFile(cacheDirectory, {
+      pages: pages.map(page => page.content),
+    }),
+    layoutSha256: options.isBrief
+      ? writeCacheFile(
+          cacheDirectory,
+          pages.map(page => page.layout),
+        )
+      : null,
+    ocrPages: findPageNumbers(pages, page => page.content.needsOcr),
+    commentPages: findPageNumbers(pages, page => page.hasComments),
+    truncatedPages: findPageNumbers(pages, page => page.isTruncated),
+  };
+}
