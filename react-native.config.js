@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // ML Kit reports usage to Google and has no opt-out on iOS, which uses Apple Vision instead.
+    '@react-native-ml-kit/text-recognition': {platforms: {ios: null}},
+  },
+};
