@@ -1,8 +1,10 @@
+import {execFile} from 'node:child_process';
 import {createHash} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {mkdir, readdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
 import {
   EDITABLE_MATTER,
   EDITABLE_MATTER_REVISION_2,
@@ -14,7 +16,7 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'demo');
 const SOURCE_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'sources.sha256');
 const SOURCE_DIRECTORIES = ['dev/sample', 'companion', 'src/domain/citation'];
 
-const DEMO_BUNDLES = [
+export const DEMO_BUNDLES = [
   ['editable', 'skarvik-bank.adduce', EDITABLE_MATTER],
   [
     'editableRevision2',
@@ -57,12 +59,11 @@ async function isCacheCurrent(sourceHash) {
 export async function ensureDemoBundles() {
   const sourceHash = await hashSources();
   if (!(await isCacheCurrent(sourceHash))) {
-    // Imported on demand, so that a cache hit loads no PDF library.
-    const {buildMatter} = await import('./buildMatter.mjs');
     await mkdir(OUTPUT_DIRECTORY, {recursive: true});
-    for (const {matter, outputPath} of DEMO_BUNDLES) {
-      await buildMatter(matter, outputPath);
-    }
+    // A child process, because Jest cannot load the companion's worker pool.
+    await promisify(execFile)(process.execPath, [
+      path.join(PROJECT_DIRECTORY, 'dev/sample/generateDemo.mjs'),
+    ]);
     await writeFile(SOURCE_HASH_PATH, sourceHash);
   }
   return Object.fromEntries(
