@@ -36,7 +36,7 @@ export function createSharedFakes({
     billing: createFakeBilling({storage}),
     clipboard: createFakeClipboard({onCopy}),
     config: {
-      defaultServerUrl: 'http://127.0.0.1:8080',
+      defaultServerUrl: 'http://127.0.0.1:8787',
       allowsInsecureServer: true,
     },
     crashReporter: {start() {}},

@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {DISPLAYS} from '../../fakes/externalDisplay';
 import {DeviceControls} from './DeviceControls';
+import {Mailbox} from './Mailbox';
 import {Tablet} from './Tablet';
 
 const TABLET_SIZES = {
@@ -100,6 +101,8 @@ export function PreviewPage({environment}) {
           <input name="url" aria-label="Link" placeholder="app://…" required />
           <button>Open</button>
         </form>
+
+        {environment.serverUrl && <Mailbox serverUrl={environment.serverUrl} />}
 
         <h2>App</h2>
         <div className="row">

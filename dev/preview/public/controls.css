@@ -18,7 +18,7 @@
   left: 50%;
   border: 14px solid #0a0c0f;
   border-radius: 32px;
-  background: #fff;
+  background: #0a0c0f;
   box-shadow: 0 0 0 2px #47515c;
   translate: -50% -50%;
   color-scheme: light;
@@ -69,13 +69,14 @@
   font: inherit;
 }
 .panel button {
-  flex: auto;
+  flex: 1 0 auto;
   cursor: pointer;
 }
 .panel button:hover {
   background: #323c47;
 }
-.panel a {
+.panel code {
+  font-size: 16px;
   color: #ffb09b;
 }
 .panel p {

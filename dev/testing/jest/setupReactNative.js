@@ -5,5 +5,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Gesture Handler asks for the UI runtime on import, and Jest runs worklets without one.
+jest.mock('react-native-worklets', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
+
 // The first render of a file loads React Native's lazy modules, which takes seconds on a cold cache.
 configure({asyncUtilTimeout: 15000});
