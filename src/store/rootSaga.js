@@ -2,6 +2,7 @@ import {all, call} from 'redux-saga/effects';
 import {accountSaga} from './account/saga';
 import {deviceSaga} from './device/saga';
 import {matterSaga} from './matter/saga';
+import {pageCacheSaga} from './pageCache/saga';
 import {stylusSaga} from './stylus/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
 import {viewerSaga} from './viewer/saga';
@@ -18,6 +19,7 @@ export function* rootSaga() {
   yield all([
     call(watchWorkspace, workspaceSagas),
     call(deviceSaga),
+    call(pageCacheSaga),
     call(stylusSaga),
     call(accountSaga),
   ]);

@@ -32,6 +32,7 @@ export default {
   restoreFailed: 'Your last page could not be reopened.',
   savePositionFailed: 'Your place in this matter could not be saved.',
   saveRotationFailed: 'The rotation of this page could not be saved.',
+  clearImagesFailed: 'Temporary page images could not be removed.',
   loadStylusFailed: 'Your pen setting could not be read.',
   saveStylusFailed: 'Your pen setting could not be saved.',
   goTo: {

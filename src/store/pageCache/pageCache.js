@@ -46,7 +46,9 @@ export function createPageCache(
         const requests = getImageRequests({source, layout, region, pixelRatio});
         leases = Object.values(requests)
           .filter(request => request && !isReleased)
-          .map(request => images.acquireImage(request, RenderPriority.PREFETCH));
+          .map(request =>
+            images.acquireImage(request, RenderPriority.PREFETCH),
+          );
       },
       () => {},
     );
