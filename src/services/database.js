@@ -1,14 +1,13 @@
 import SQLite from 'react-native-sqlite-storage';
 import {ErrorCode, ServiceError} from './errorCodes';
-
-const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL/;
+import {isDiskFullError} from './fileErrors';
 
 // The library rejects with strings and plain objects as well as with errors.
-function throwDatabaseError(error) {
-  const message = error?.message ?? String(error);
-  throw DISK_FULL_PATTERN.test(message)
-    ? new ServiceError(ErrorCode.DISK_FULL, message, error)
-    : new Error(message, {cause: error});
+async function throwDatabaseError(cause) {
+  const error = new Error(cause?.message ?? String(cause), {cause});
+  throw (await isDiskFullError(error))
+    ? new ServiceError(ErrorCode.DISK_FULL, error.message, cause)
+    : error;
 }
 
 async function open(name) {

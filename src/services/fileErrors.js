@@ -7,14 +7,15 @@ const NOT_FOUND_CODES = [
   'NSCocoaErrorDomain:4',
   'NSCocoaErrorDomain:260',
 ];
-const DISK_FULL_PATTERN = /NSCocoaErrorDomain:640|ENOSPC|No space left/;
+const DISK_FULL_PATTERN =
+  /NSCocoaErrorDomain:640|ENOSPC|No space left|disk is full/;
 
 // The system refuses an app's writes somewhat before the free space reaches zero.
 const RESERVED_BYTES = 32 * 1024 * 1024;
 
 export const getFreeSpace = async () => (await getFSInfo()).freeSpace;
 
-/** iOS libraries report a full disk as ENOENT or with no cause, so this also reads the free space. */
+/** Libraries also report a full disk as ENOENT or a failed rollback, so this reads the free space. */
 export async function isDiskFullError(error, byteCount = 0) {
   return (
     DISK_FULL_PATTERN.test(`${error.code} ${error.message}`) ||
