@@ -16,7 +16,7 @@ import {
   writeMatterFile,
 } from './matterFile.js';
 import {AnalysisCache} from './pdf/analysisCache.js';
-import {analyzeDocuments} from './pdf/analyzeDocuments.js';
+import {analyzeDocuments, createWorkerPool} from './pdf/analyzeDocuments.js';
 import {InputError, Report} from './report.js';
 import {listFiles} from './source/listFiles.js';
 import {readSource} from './source/readSource.js';
@@ -86,7 +86,7 @@ async function writeMetadata(
   }
 }
 
-async function buildBundle(options, report) {
+async function buildBundle(options, pool, report) {
   const {
     directory,
     outputPath,
@@ -118,6 +118,7 @@ async function buildBundle(options, report) {
   const documents = await analyzeDocuments(
     {
       documents: sources,
+      pool,
       cache,
       onProgress: fraction => onProgress?.('reading', fraction),
     },
@@ -191,13 +192,16 @@ async function buildBundle(options, report) {
  */
 export async function createBundle(options) {
   const report = new Report();
+  const pool = createWorkerPool();
   try {
-    await buildBundle(options, report);
+    await buildBundle(options, pool, report);
   } catch (error) {
     if (!(error instanceof InputError || error instanceof BundleFormatError)) {
       throw error;
     }
     report.errors.push(error.message);
+  } finally {
+    await pool.destroy();
   }
   return report;
 }

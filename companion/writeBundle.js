@@ -1,6 +1,8 @@
-import {createReadStream} from 'node:fs';
-import {Readable} from 'node:stream';
-import yazl from 'yazl';
+import {once} from 'node:events';
+import {readFileSync} from 'node:fs';
+import {ReadableStream} from 'node:stream/web';
+import {promisify} from 'node:util';
+import ZipStream from 'zip-stream';
 import {
   getDocumentEntryName,
   getTextEntryName,
@@ -8,16 +10,16 @@ import {
   parseManifest,
 } from '../src/domain/manifest.js';
 import {writeFileAtomically} from './atomicFile.js';
-import {hashBytes, verifyChunks} from './hash.js';
+import {hashBytes} from './hash.js';
 import {InputError} from './report.js';
 
 // A constant timestamp makes the archive a function of its content alone.
 const ENTRY_OPTIONS = {
-  compress: false,
-  mtime: new Date(2000, 0, 1),
-  mode: 0o100644,
-  forceDosTimestamp: true,
+  store: true,
+  date: new Date(Date.UTC(2000, 0, 1)),
+  mode: 0o644,
 };
+const STREAM_BUFFER_BYTES = 4 * 1024 * 1024;
 
 /**
  * Builds an element of `writeBundle`'s `documents` from a PDF's bytes and its pages' text.
@@ -50,40 +52,49 @@ export function getBundleEntries(manifest, documents) {
   ];
 }
 
-function openVerifiedStream({content: filePath, sha256}) {
-  const createError = () =>
-    new InputError(
-      `"${filePath}" changed while the bundle was being made. Try again.`,
+function readEntryContent({content, sha256}) {
+  if (typeof content !== 'string') {
+    return Buffer.from(content);
+  }
+  const bytes = readFileSync(content);
+  if (hashBytes(bytes) !== sha256) {
+    throw new InputError(
+      `"${content}" changed while the bundle was being made. Try again.`,
     );
-  return Readable.from(
-    verifyChunks(createReadStream(filePath), sha256, createError),
-  );
+  }
+  return bytes;
 }
 
-function createZipStream(entries, onProgress) {
-  const zipFile = new yazl.ZipFile();
-  const abort = error => zipFile.outputStream.destroy(error);
-  zipFile.on('error', abort);
-  entries.forEach((entry, index) => {
-    if (typeof entry.content === 'string') {
-      zipFile.addReadStreamLazy(entry.name, ENTRY_OPTIONS, callback => {
-        onProgress?.((index + 1) / entries.length);
-        callback(null, openVerifiedStream(entry).on('error', abort));
-      });
-    } else {
-      zipFile.addBuffer(Buffer.from(entry.content), entry.name, ENTRY_OPTIONS);
+/** Appends one whole entry at a time, so each header states its size and checksum. */
+async function appendEntries(zipStream, entries, onProgress) {
+  const appendEntry = promisify(zipStream.entry.bind(zipStream));
+  for (const [index, entry] of entries.entries()) {
+    await appendEntry(readEntryContent(entry), {
+      ...ENTRY_OPTIONS,
+      name: entry.name,
+    });
+    if (zipStream.writableNeedDrain) {
+      await once(zipStream, 'drain');
     }
-  });
-  zipFile.end();
-  return zipFile.outputStream;
+    onProgress?.((index + 1) / entries.length);
+  }
+  zipStream.finalize();
 }
 
-async function encryptStream(stream, passphrase, scryptWorkFactor) {
+async function* generateZip(entries, onProgress) {
+  const zipStream = new ZipStream({highWaterMark: STREAM_BUFFER_BYTES});
+  appendEntries(zipStream, entries, onProgress).catch(error =>
+    zipStream.destroy(error),
+  );
+  yield* zipStream;
+}
+
+async function encryptChunks(chunks, passphrase, scryptWorkFactor) {
   const {Encrypter} = await import('age-encryption');
   const encrypter = new Encrypter();
   encrypter.setPassphrase(passphrase);
   encrypter.setScryptWorkFactor(scryptWorkFactor);
-  return encrypter.encrypt(Readable.toWeb(stream));
+  return encrypter.encrypt(ReadableStream.from(chunks));
 }
 
 /**
@@ -97,12 +108,12 @@ export async function writeArchive({
   scryptWorkFactor = 18,
   onProgress,
 }) {
-  const zipStream = createZipStream(entries, onProgress);
+  const chunks = generateZip(entries, onProgress);
   await writeFileAtomically(
     outputPath,
     passphrase
-      ? await encryptStream(zipStream, passphrase, scryptWorkFactor)
-      : zipStream,
+      ? await encryptChunks(chunks, passphrase, scryptWorkFactor)
+      : chunks,
   );
 }
 

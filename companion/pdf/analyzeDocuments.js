@@ -4,6 +4,8 @@ import {BUNDLE_LIMITS} from '../../src/domain/manifest.js';
 import {groupBy} from '../groupBy.js';
 import {formatPages, formatPaths} from '../report.js';
 
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
+
 function describeFailure(failure) {
   if (failure === 'PasswordException') {
     return 'needs a password to open. Save a copy without the password.';
@@ -17,33 +19,35 @@ function describeFailure(failure) {
   return 'is damaged or is not a PDF. Replace it with a copy that opens.';
 }
 
-async function analyzeInWorkers(files, cache, onProgress) {
-  const threadCount = Math.min(files.length, availableParallelism());
-  const pool = new Tinypool({
+/** Starts one thread at once, which loads pdf.js while the index is read, and more on demand. */
+export function createWorkerPool() {
+  return new Tinypool({
     filename: new URL('./analyzePdf.js', import.meta.url).href,
-    minThreads: threadCount,
-    maxThreads: threadCount,
+    minThreads: 1,
+    maxThreads: availableParallelism(),
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    // pdf.js loads @napi-rs/canvas, which otherwise reads every installed font.
+    env: {DISABLE_SYSTEM_FONTS_LOAD: '1'},
   });
+}
+
+async function analyzeFiles(files, {pool, cache, onProgress}) {
   const analyses = new Map();
-  try {
-    // Starting with the largest files keeps every thread busy until the end.
-    await Promise.all(
-      files
-        .toSorted((first, second) => second.size - first.size)
-        .map(async file => {
-          const analysis = await pool.run({
-            filePath: file.path,
-            cacheDirectory: cache.directory,
-            isBrief: file.isBrief,
-            maxTextLength: BUNDLE_LIMITS.pageTextLength,
-          });
-          analyses.set(file, analysis);
-          onProgress(analyses.size / files.length);
-        }),
-    );
-  } finally {
-    await pool.destroy();
-  }
+  // Starting with the largest files keeps every thread busy until the end.
+  await Promise.all(
+    files
+      .toSorted((first, second) => second.size - first.size)
+      .map(async file => {
+        const analysis = await pool.run({
+          filePath: file.path,
+          cacheDirectory: cache.directory,
+          isBrief: file.isBrief,
+          maxTextLength: BUNDLE_LIMITS.pageTextLength,
+        });
+        analyses.set(file, analysis);
+        onProgress(analyses.size / files.length);
+      }),
+  );
   return analyses;
 }
 
@@ -80,17 +84,21 @@ function reportIdenticalFiles(documents, report) {
 }
 
 /** Returns the readable `documents`, each with the `analysis` of its PDF. */
-export async function analyzeDocuments({documents, cache, onProgress}, report) {
+export async function analyzeDocuments(
+  {documents, pool, cache, onProgress},
+  report,
+) {
   const cachedAnalyses = new Map(
     documents.map(({file}) => [file, cache.getAnalysis(file)]),
   );
   const changedFiles = [...cachedAnalyses.keys()].filter(
     file => !cachedAnalyses.get(file),
   );
-  const newAnalyses =
-    changedFiles.length > 0
-      ? await analyzeInWorkers(changedFiles, cache, onProgress)
-      : null;
+  const newAnalyses = await analyzeFiles(changedFiles, {
+    pool,
+    cache,
+    onProgress,
+  });
   const results = documents.map(document => ({
     ...document,
     analysis:

@@ -1,5 +1,5 @@
 import {isExists} from 'date-fns/isExists';
-import {parse} from 'date-fns/parse';
+import {enUS} from 'date-fns/locale/en-US';
 
 const UNDATED_PATTERN =
   /^(|-+|\?+|undated|un-dated|no date|not dated|unknown|various( dates)?|multiple|n\.? ?d\.?|n\/a|s\.? ?d\.?|tb[cd])$/i;
@@ -7,7 +7,6 @@ const TIME_PATTERN =
   /(t|,? (at )?)\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]m)? ?(z|utc|gmt|[+-]\d\d:?\d\d)?$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const RANGE_SEPARATOR_PATTERN = / ?- ?| (?:to|and|&) /gi;
-const REFERENCE_DATE = new Date(2000, 0, 1);
 
 /** Returns `YYYY-MM-DD`, or `YYYY-MM` or `YYYY` where the rest is 0, or null if there is no such day. */
 function formatDate(year, month = 0, day = 0) {
@@ -35,7 +34,10 @@ function parseYear(digits) {
 
 function parseMonthName(name) {
   const monthName = name.replace(/^sept$/i, 'Sep');
-  return parse(monthName, 'MMMM', REFERENCE_DATE).getMonth() + 1;
+  const match = ['wide', 'abbreviated']
+    .map(width => enUS.match.month(monthName, {width}))
+    .find(result => result?.rest === '');
+  return match ? match.value + 1 : null;
 }
 
 function parseNamedMonthDate(text) {
