@@ -113,6 +113,13 @@ test.describe('preview', () => {
       .toBe(false);
   });
 
+  test('scales text by fontScale', async ({app, page}) => {
+    await app.setDeviceOptions({fontScale: 1.5});
+    await app.dispatch({type: 'toast/toastShown', payload: {message: 'Saved'}});
+
+    await expect(page.getByText('Saved')).toHaveCSS('font-size', '21px');
+  });
+
   test('records the components that render', async ({app}) => {
     const names = await app.recordRenders(() =>
       app.dispatch({type: 'toast/toastShown', payload: {message: 'Saved'}}),

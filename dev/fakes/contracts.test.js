@@ -35,5 +35,7 @@ describe('Node fakes', () => {
 describe('browser fakes', () => {
   describeArchiveContract(createBrowserFileServices);
   describeCryptoContract(createFakeCrypto);
-  describeFileSystemContract(async () => (await createBrowserFileServices()).fileSystem);
+  describeFileSystemContract(
+    async () => (await createBrowserFileServices()).fileSystem,
+  );
 });

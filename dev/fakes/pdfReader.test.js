@@ -11,7 +11,13 @@ async function createRotatedPdf() {
   const page = pdf.addPage([600, 600]);
   page.setCropBox(100, 100, 400, 200);
   page.setRotation(degrees(90));
-  page.drawRectangle({x: 100, y: 100, width: 50, height: 50, color: rgb(0, 0, 0)});
+  page.drawRectangle({
+    x: 100,
+    y: 100,
+    width: 50,
+    height: 50,
+    color: rgb(0, 0, 0),
+  });
   page.drawText('Notice', {x: 300, y: 200, size: 20});
   return pdf;
 }
@@ -23,13 +29,17 @@ async function storeFile(bytes) {
   return {fileSystem, pdfReader, path};
 }
 
-const storeRotatedPdf = async () => storeFile(await (await createRotatedPdf()).save());
+const storeRotatedPdf = async () =>
+  storeFile(await (await createRotatedPdf()).save());
 
 describe('fake pdfReader', () => {
   test('reports the size of the crop box after rotation', async () => {
     const {pdfReader, path} = await storeRotatedPdf();
 
-    expect(await pdfReader.getPageSize(path, 1)).toEqual({width: 200, height: 400});
+    expect(await pdfReader.getPageSize(path, 1)).toEqual({
+      width: 200,
+      height: 400,
+    });
   });
 
   test('locates a word on the page as displayed', async () => {
@@ -45,12 +55,23 @@ describe('fake pdfReader', () => {
     const outputPath = `${fileSystem.cacheDirectory}/region.jpg`;
     const region = {x: 0.125, y: 0.0625, width: 0.25, height: 0.125};
 
-    await pdfReader.renderPage({path, page: 1, region, width: 100, height: 100, outputPath});
+    await pdfReader.renderPage({
+      path,
+      page: 1,
+      region,
+      width: 100,
+      height: 100,
+      outputPath,
+    });
 
     const context = createCanvas(100, 100).getContext('2d');
     context.drawImage(await loadImage(outputPath), 0, 0);
     const isBlack = (x, y) => context.getImageData(x, y, 1, 1).data[0] < 128;
-    expect([isBlack(47, 47), isBlack(53, 47), isBlack(47, 53)]).toEqual([true, false, false]);
+    expect([isBlack(47, 47), isBlack(53, 47), isBlack(47, 53)]).toEqual([
+      true,
+      false,
+      false,
+    ]);
   });
 
   test('rejects a PDF with a user password with PASSWORD_REQUIRED', async () => {
@@ -58,12 +79,16 @@ describe('fake pdfReader', () => {
     pdf.encrypt({userPassword: 'user', ownerPassword: 'owner'});
     const {pdfReader, path} = await storeFile(await pdf.save());
 
-    await expect(pdfReader.getPageCount(path)).rejects.toMatchObject({code: ErrorCode.PASSWORD_REQUIRED});
+    await expect(pdfReader.getPageCount(path)).rejects.toMatchObject({
+      code: ErrorCode.PASSWORD_REQUIRED,
+    });
   });
 
   test('rejects a file that is not a PDF with UNREADABLE_PDF', async () => {
     const {pdfReader, path} = await storeFile(Buffer.from('not a PDF'));
 
-    await expect(pdfReader.getPageCount(path)).rejects.toMatchObject({code: ErrorCode.UNREADABLE_PDF});
+    await expect(pdfReader.getPageCount(path)).rejects.toMatchObject({
+      code: ErrorCode.UNREADABLE_PDF,
+    });
   });
 });

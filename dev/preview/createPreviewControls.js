@@ -1,4 +1,5 @@
 import {createDisplayWindow} from '../fakes/browser/displayWindow';
+import {setFontScale} from '../fakes/browser/fontScale';
 import {getFileUri} from '../fakes/filePicker';
 import {getDeviceOptions, saveDeviceOptions} from './deviceOptions';
 
@@ -8,8 +9,10 @@ const getSystemTime = Date.now;
 export function createPreviewControls({services, storeExternalFile}) {
   function setDeviceOptions(changes) {
     saveDeviceOptions(changes);
-    const {batteryLevel, clockOffset, isOffline} = getDeviceOptions();
+    const {batteryLevel, clockOffset, fontScale, isOffline} =
+      getDeviceOptions();
     Date.now = () => getSystemTime() + clockOffset;
+    setFontScale(fontScale);
     services.battery.setLevel(batteryLevel);
     services.network.setConnected(!isOffline);
   }

@@ -7,6 +7,8 @@ const DEFAULT_DEVICE_OPTIONS = {
   batteryLevel: 0.9,
   /** Milliseconds added to `Date.now()`. */
   clockOffset: 0,
+  /** The system's text size, as a multiple of the default. */
+  fontScale: 1,
   isOffline: false,
   platform: 'ios',
   /** The address of the development server, or null if none is running. */

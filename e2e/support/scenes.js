@@ -38,6 +38,6 @@ async function captureScene(page, name, testInfo) {
 
 export const test = appTest.extend({
   /** `capture(name)` captures the app; `capture(name, displayPage)` captures the display. */
-  capture: ({app}, use, testInfo) =>
-    use((name, page = app.page) => captureScene(page, name, testInfo)),
+  capture: ({app}, provide, testInfo) =>
+    provide((name, page = app.page) => captureScene(page, name, testInfo)),
 });

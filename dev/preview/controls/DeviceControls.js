@@ -29,6 +29,16 @@ export function DeviceControls({getPreview}) {
   return (
     <>
       <label>
+        Text at 130%
+        <input
+          type="checkbox"
+          checked={options.fontScale > 1}
+          onChange={event =>
+            updateOptions({fontScale: event.target.checked ? 1.3 : 1})
+          }
+        />
+      </label>
+      <label>
         Offline
         <input
           type="checkbox"

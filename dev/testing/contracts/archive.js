@@ -25,7 +25,9 @@ export function describeArchiveContract(createServices) {
     const rewriteZip = async transform =>
       fileSystem.writeBytes(zipPath, transform(await createZip()));
     const expectFailure = (code, options) =>
-      expect(archive.extract(zipPath, directory, options)).rejects.toMatchObject({code});
+      expect(
+        archive.extract(zipPath, directory, options),
+      ).rejects.toMatchObject({code});
 
     beforeEach(async () => {
       ({archive, fileSystem} = await createServices());
@@ -44,14 +46,22 @@ export function describeArchiveContract(createServices) {
     test('extracts stored and deflated entries', async () => {
       await archive.extract(zipPath, directory);
 
-      expect(await fileSystem.readText(`${directory}/manifest.json`)).toBe('deflated');
-      expect(await fileSystem.readText(`${directory}/ab/a.pdf`)).toBe('stored text');
+      expect(await fileSystem.readText(`${directory}/manifest.json`)).toBe(
+        'deflated',
+      );
+      expect(await fileSystem.readText(`${directory}/ab/a.pdf`)).toBe(
+        'stored text',
+      );
     });
 
     test('extracts only entryNames', async () => {
-      await archive.extract(zipPath, directory, {entryNames: ['manifest.json']});
+      await archive.extract(zipPath, directory, {
+        entryNames: ['manifest.json'],
+      });
 
-      expect(await fileSystem.listDirectory(directory)).toMatchObject([{name: 'manifest.json'}]);
+      expect(await fileSystem.listDirectory(directory)).toMatchObject([
+        {name: 'manifest.json'},
+      ]);
     });
 
     test('reports progress up to 1', async () => {
@@ -68,7 +78,9 @@ export function describeArchiveContract(createServices) {
     });
 
     test('rejects a changed entry with CORRUPT_ARCHIVE', async () => {
-      await rewriteZip(bytes => replaceText(bytes, 'stored text', 'stored test'));
+      await rewriteZip(bytes =>
+        replaceText(bytes, 'stored text', 'stored test'),
+      );
 
       await expectFailure(ErrorCode.CORRUPT_ARCHIVE);
     });
@@ -77,7 +89,9 @@ export function describeArchiveContract(createServices) {
       await rewriteZip(bytes => replaceText(bytes, 'ab/a.pdf', '../a.pdf'));
 
       await expectFailure(ErrorCode.UNSAFE_PATH);
-      expect(await fileSystem.exists(`${fileSystem.cacheDirectory}/a.pdf`)).toBe(false);
+      expect(
+        await fileSystem.exists(`${fileSystem.cacheDirectory}/a.pdf`),
+      ).toBe(false);
     });
 
     test('rejects an aborted signal with CANCELLED', async () => {

@@ -63,7 +63,9 @@ export function describeDatabaseContract(createDatabase) {
 
       const reopened = await service.open('contract.db');
 
-      expect(await reopened.query(SELECT_NOTES)).toEqual([{id: 1, text: 'kept'}]);
+      expect(await reopened.query(SELECT_NOTES)).toEqual([
+        {id: 1, text: 'kept'},
+      ]);
     });
 
     test('keeps databases with different names apart', async () => {
@@ -79,7 +81,9 @@ export function describeDatabaseContract(createDatabase) {
       ]);
 
       expect(
-        await database.query('SELECT text FROM Page WHERE Page MATCH ?', ['societe']),
+        await database.query('SELECT text FROM Page WHERE Page MATCH ?', [
+          'societe',
+        ]),
       ).toEqual([{text: 'Société Générale'}]);
     });
   });

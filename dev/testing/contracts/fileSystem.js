@@ -45,7 +45,10 @@ export function describeFileSystemContract(createFileSystem) {
 
     test('appends bytes', async () => {
       await writeText('file', 'ab');
-      await fileSystem.appendBytes(getPath('file'), encodeText('xcx').subarray(1, 2));
+      await fileSystem.appendBytes(
+        getPath('file'),
+        encodeText('xcx').subarray(1, 2),
+      );
 
       expect(await readText('file')).toBe('abc');
     });
@@ -70,9 +73,16 @@ export function describeFileSystemContract(createFileSystem) {
 
       const entries = await fileSystem.listDirectory(getPath('parent'));
 
-      expect(entries.sort((left, right) => left.name.localeCompare(right.name))).toMatchObject([
+      expect(
+        entries.sort((left, right) => left.name.localeCompare(right.name)),
+      ).toMatchObject([
         {name: 'child', path: getPath('parent/child'), isDirectory: true},
-        {name: 'file', path: getPath('parent/file'), isDirectory: false, size: 3},
+        {
+          name: 'file',
+          path: getPath('parent/file'),
+          isDirectory: false,
+          size: 3,
+        },
       ]);
     });
 
@@ -89,7 +99,9 @@ export function describeFileSystemContract(createFileSystem) {
       await writeText('from', 'new');
       await writeText('to', 'old');
 
-      await expect(fileSystem.move(getPath('from'), getPath('to'))).rejects.toThrow();
+      await expect(
+        fileSystem.move(getPath('from'), getPath('to')),
+      ).rejects.toThrow();
       expect(await readText('to')).toBe('old');
     });
 
@@ -103,14 +115,21 @@ export function describeFileSystemContract(createFileSystem) {
     });
 
     test('accepts the removal of a missing path', async () => {
-      await expect(fileSystem.remove(getPath('missing'))).resolves.toBeUndefined();
+      await expect(
+        fileSystem.remove(getPath('missing')),
+      ).resolves.toBeUndefined();
     });
 
-    test.each(['getFileSize', 'hashFile', 'listDirectory', 'readBytes', 'readText'])(
-      '%s rejects a missing path with NOT_FOUND',
-      async method => {
-        await expect(fileSystem[method](getPath('missing'), 0, 1)).rejects.toMatchObject({code: ErrorCode.NOT_FOUND});
-      },
-    );
+    test.each([
+      'getFileSize',
+      'hashFile',
+      'listDirectory',
+      'readBytes',
+      'readText',
+    ])('%s rejects a missing path with NOT_FOUND', async method => {
+      await expect(
+        fileSystem[method](getPath('missing'), 0, 1),
+      ).rejects.toMatchObject({code: ErrorCode.NOT_FOUND});
+    });
   });
 }

@@ -14,7 +14,9 @@ export function describeKeychainContract(createKeychain) {
 
     test('returns null for a missing secret of either kind', async () => {
       expect(await keychain.getSecret('token')).toBeNull();
-      expect(await keychain.getProtectedSecret('lock', PROMPT_TITLE)).toBeNull();
+      expect(
+        await keychain.getProtectedSecret('lock', PROMPT_TITLE),
+      ).toBeNull();
     });
 
     test('returns the latest value of each secret', async () => {
@@ -28,7 +30,9 @@ export function describeKeychainContract(createKeychain) {
     test('returns a protected secret after authentication', async () => {
       await keychain.setProtectedSecret('lock', 'value', PROMPT_TITLE);
 
-      expect(await keychain.getProtectedSecret('lock', PROMPT_TITLE)).toBe('value');
+      expect(await keychain.getProtectedSecret('lock', PROMPT_TITLE)).toBe(
+        'value',
+      );
     });
 
     test('removes a secret of either kind', async () => {
@@ -38,7 +42,9 @@ export function describeKeychainContract(createKeychain) {
       await keychain.removeSecret('lock');
 
       expect(await keychain.getSecret('token')).toBeNull();
-      expect(await keychain.getProtectedSecret('lock', PROMPT_TITLE)).toBeNull();
+      expect(
+        await keychain.getProtectedSecret('lock', PROMPT_TITLE),
+      ).toBeNull();
     });
 
     test.each([
@@ -51,7 +57,9 @@ export function describeKeychainContract(createKeychain) {
       await keychain.setProtectedSecret('lock', 'value', PROMPT_TITLE);
       failNextPrompt(code);
 
-      await expect(keychain.getProtectedSecret('lock', PROMPT_TITLE)).rejects.toMatchObject({code});
+      await expect(
+        keychain.getProtectedSecret('lock', PROMPT_TITLE),
+      ).rejects.toMatchObject({code});
     });
   });
 }
