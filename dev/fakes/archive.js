@@ -1,5 +1,5 @@
+import {throwIfAborted} from 'services/abortSignal';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
-import {throwIfAborted} from './errors';
 import {getParentPath} from './fileSystem';
 
 const isUnsafeName = name =>

@@ -1,4 +1,4 @@
-import {createEmitter, createObservable} from './observable';
+import {createEmitter, createObservable} from 'services/observable';
 
 export function createFakeBattery() {
   let level = 0.9;

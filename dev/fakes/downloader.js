@@ -1,5 +1,5 @@
+import {throwIfAborted} from 'services/abortSignal';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
-import {throwIfAborted} from './errors';
 
 export function createFakeDownloader({fileSystem, network}) {
   function throwIfOffline() {

@@ -1,11 +1,5 @@
 import {ErrorCode, ServiceError} from 'services/errorCodes';
 
-export function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    throw new ServiceError(ErrorCode.CANCELLED, 'signal was aborted');
-  }
-}
-
 /** Lets a test make the next write, or every write, fail with an `ErrorCode`. */
 export function createWriteFailure() {
   let nextCode = null;

@@ -1,4 +1,4 @@
-import {createObservable} from './observable';
+import {createObservable} from 'services/observable';
 
 export const DISPLAYS = {
   '16:9': {name: 'Hearing room display', width: 1280, height: 720, scale: 1},

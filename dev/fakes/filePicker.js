@@ -1,9 +1,4 @@
-const FILE_SCHEME = 'file://';
-
-const getPath = uri => decodeURIComponent(uri.slice(FILE_SCHEME.length));
-
-export const getFileUri = path =>
-  FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+import {getFilePath, getFileUri} from 'services/fileUri';
 
 /**
  * @param showPicker `{accept, multiple}` → paths. It is called when no selection is queued; the
@@ -17,7 +12,7 @@ export function createFakeFilePicker({
   const queuedSelections = [];
 
   async function describeFile(uri) {
-    const path = getPath(uri);
+    const path = getFilePath(uri);
     return {
       uri,
       name: path.split('/').at(-1),
@@ -36,7 +31,7 @@ export function createFakeFilePicker({
       (await pickFiles({accept: '.adduce', multiple: false}))[0] ?? null,
     pickPdfFiles: () => pickFiles({accept: '.pdf', multiple: true}),
     async copyFile(file, destinationPath) {
-      const sourcePath = getPath(file.uri);
+      const sourcePath = getFilePath(file.uri);
       fileSystem.allocateSpace(await driver.getFileSize(sourcePath));
       await driver.copyFile(sourcePath, destinationPath);
     },

@@ -1,6 +1,6 @@
+import {getFileUri} from 'services/fileUri';
 import {createDisplayWindow} from '../fakes/browser/displayWindow';
 import {setFontScale} from '../fakes/browser/fontScale';
-import {getFileUri} from '../fakes/filePicker';
 import {getDeviceOptions, saveDeviceOptions} from './deviceOptions';
 
 const getSystemTime = Date.now;

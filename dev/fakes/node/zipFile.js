@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import {crc32} from 'node:zlib';
 import yauzl from 'yauzl';
-import {throwIfAborted} from '../errors';
+import {throwIfAborted} from 'services/abortSignal';
 import {readChunks, rethrowAsServiceError} from './diskDriver';
 
 const STORED = 0;
