@@ -6,6 +6,8 @@ import {Provider as StoreProvider} from 'react-redux';
 import {OverlayHost} from 'common/Overlay/OverlayHost';
 import {WindowLayoutProvider} from 'common/WindowLayout/WindowLayoutProvider';
 import {AppStatusBar} from 'components/AppStatusBar/AppStatusBar';
+import {ImportDialog} from 'components/Import/ImportDialog';
+import {DeleteMatterDialog} from 'components/Matters/DeleteMatterDialog';
 import {ToastHost} from 'components/ToastHost/ToastHost';
 import {ServicesContext} from 'hooks/useServices';
 import {AppNavigator} from 'navigation/AppNavigator';
@@ -22,6 +24,8 @@ export function App({services, store}) {
               <WindowLayoutProvider>
                 <OverlayHost>
                   <AppNavigator />
+                  <ImportDialog />
+                  <DeleteMatterDialog />
                 </OverlayHost>
                 <AppStatusBar />
                 <ToastHost />

@@ -6,11 +6,15 @@ export async function findMatterState(database, matterId, name) {
   return row ? JSON.parse(row.valueJson) : null;
 }
 
-export function saveMatterState(database, matterId, name, value) {
-  return database.executeBatch([
+export function buildMatterStateSave(matterId, name, value) {
+  return [
     [
       'INSERT OR REPLACE INTO MatterState (matterId, name, valueJson) VALUES (?, ?, ?)',
       [matterId, name, JSON.stringify(value)],
     ],
-  ]);
+  ];
+}
+
+export function saveMatterState(database, matterId, name, value) {
+  return database.executeBatch(buildMatterStateSave(matterId, name, value));
 }

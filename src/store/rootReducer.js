@@ -1,8 +1,10 @@
 import {combineReducers} from '@reduxjs/toolkit';
+import bundleImport from './bundleImport/slice';
 import device from './device/slice';
 import display from './display/slice';
 import layout from './layout/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
+import matters from './matters/slice';
 import stylus from './stylus/slice';
 import toast from './toast/slice';
 import viewer from './viewer/slice';
@@ -18,7 +20,10 @@ const appReducers = {
 };
 
 /** State that is discarded when the account changes. */
-const workspaceReducers = {};
+const workspaceReducers = {
+  bundleImport,
+  matters,
+};
 
 /** State that is discarded when a matter opens or closes. */
 const matterReducers = {

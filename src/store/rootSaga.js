@@ -1,7 +1,9 @@
 import {all, call} from 'redux-saga/effects';
 import {accountSaga} from './account/saga';
+import {bundleImportSaga} from './bundleImport/saga';
 import {deviceSaga} from './device/saga';
 import {matterSaga} from './matter/saga';
+import {mattersSaga} from './matters/saga';
 import {pageCacheSaga} from './pageCache/saga';
 import {stylusSaga} from './stylus/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
@@ -13,7 +15,13 @@ import {watchWorkspace} from './workspace/saga';
  * `workspaceOpened` is dispatched. An uncaught error closes the workspace, so each worker handles
  * its own, usually through `withFailureToast`.
  */
-const workspaceSagas = [matterSaga, viewerSaga, lastMatterSaga];
+const workspaceSagas = [
+  mattersSaga,
+  bundleImportSaga,
+  matterSaga,
+  viewerSaga,
+  lastMatterSaga,
+];
 
 export function* rootSaga() {
   yield all([

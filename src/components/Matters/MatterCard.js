@@ -1,0 +1,80 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Tablet from 'lucide-react-native/icons/tablet';
+import Trash from 'lucide-react-native/icons/trash';
+import {View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {Badge} from 'common/Badge/Badge';
+import {MenuButton} from 'common/Menu/MenuButton';
+import {Text} from 'common/Text/Text';
+import {Touchable} from 'common/Touchable/Touchable';
+import {formatRecentDate} from 'localization/format';
+import strings from 'localization/strings';
+import {matterOpenRequested} from 'store/matter/slice';
+import {matterDeleteRequested} from 'store/matters/slice';
+import {colors} from 'theme/colors';
+import {MatterStatus} from './MatterStatus';
+import styles from './styles';
+
+function CardControls({matter}) {
+  const dispatch = useDispatch();
+  return (
+    <View style={styles.controls}>
+      <MenuButton
+        color={colors.secondaryText}
+        items={[
+          {
+            icon: Trash,
+            label: strings.matters.delete,
+            isDestructive: true,
+            onPress: () => dispatch(matterDeleteRequested(matter.id)),
+          },
+        ]}
+        label={strings.matters.matterActions(matter.title)}
+      />
+    </View>
+  );
+}
+
+function CardFooter({matter}) {
+  if (matter.source === 'sample') {
+    return <MatterStatus icon={Eye} text={strings.matters.readOnly} />;
+  }
+  return (
+    <>
+      <MatterStatus icon={Tablet} text={strings.matters.tabletOnly} />
+      <Text color={colors.secondaryText} variant="caption">
+        {formatRecentDate(matter.updatedAt)}
+      </Text>
+    </>
+  );
+}
+
+/** The controls lie over the card's button, not inside it, so that a screen reader reaches them. */
+export function MatterCard({matter}) {
+  const dispatch = useDispatch();
+  const badgeText =
+    matter.source === 'sample'
+      ? strings.matters.sampleBadge
+      : matter.caseNumber;
+  return (
+    <>
+      <Touchable
+        onPress={() => dispatch(matterOpenRequested({matterId: matter.id}))}
+        style={styles.card}>
+        <View style={styles.badgeRow}>
+          {badgeText !== '' && <Badge style={styles.badge} text={badgeText} />}
+        </View>
+        <Text numberOfLines={3} style={styles.title} variant="heading">
+          {matter.title}
+        </Text>
+        <Text color={colors.secondaryText} style={styles.contents}>
+          {strings.matters.contents(matter)}
+        </Text>
+        <View style={styles.footer}>
+          <CardFooter matter={matter} />
+        </View>
+      </Touchable>
+      <CardControls matter={matter} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import {buildStagedPageTextInserts} from 'database/pageTextRepository';
+import {countPages} from 'domain/manifest';
+import {startStep} from './progress';
+
+// These bound the memory of one batch, and the time for which it holds the database.
+const MAX_BATCH_TEXT_LENGTH = 1_000_000;
+const MAX_BATCH_PAGE_COUNT = 1_000;
+
+/**
+ * Writes the text of `documents` as staged rows, which `buildDocumentWrites` publishes.
+ * @param {Function} openText `document` → a function that returns `{text, needsOcr}` for a page
+ *   number. Either may return a promise.
+ * @returns {Promise<Map<string, 'pending'|'done'>>} The `ocrState` by document id.
+ */
+export async function stagePageText(job, documents, openText) {
+  const reportProgress = startStep(job, 'index', countPages(documents));
+  const ocrStates = new Map();
+  let batch = [];
+  let batchTextLength = 0;
+  let readPageCount = 0;
+
+  async function writeBatch() {
+    await job.workspace.database.executeBatch(
+      buildStagedPageTextInserts(batch),
+    );
+    batch = [];
+    batchTextLength = 0;
+  }
+
+  for (const document of documents) {
+    const {id: exhibitId, sha256: documentSha256} = document;
+    const readPage = await openText(document);
+    ocrStates.set(exhibitId, 'done');
+    for (let page = 1; page <= document.pageCount; page++) {
+      const {text, needsOcr} = await readPage(page);
+      if (needsOcr) {
+        ocrStates.set(exhibitId, 'pending');
+      }
+      batch.push({exhibitId, documentSha256, page, text, needsOcr});
+      batchTextLength += text.length;
+      if (
+        batchTextLength >= MAX_BATCH_TEXT_LENGTH ||
+        batch.length >= MAX_BATCH_PAGE_COUNT
+      ) {
+        await writeBatch();
+      }
+      reportProgress(++readPageCount);
+    }
+  }
+  await writeBatch();
+  return ocrStates;
+}
