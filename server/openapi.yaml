@@ -476,7 +476,7 @@ components:
         payload:
           type: string
           nullable: true
-          description: Opaque to the server. Required unless `deleted`, and then discarded.
+          description: Opaque to the server. Non-empty unless `deleted`, and then discarded.
     SyncRecord:
       type: object
       required: [id, kind, authorId, authorEmail, updatedAt, deleted, payload]
