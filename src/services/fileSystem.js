@@ -45,6 +45,11 @@ async function move(from, to) {
   await awaitWrite(RNFS.moveFile(from, to));
 }
 
+// react-native-fs would decode in JavaScript. On iOS, invalid UTF-8 resolves to null.
+async function readText(path) {
+  return (await BlobUtil.fs.readFile(path, 'utf8').catch(throwReadError)) ?? '';
+}
+
 async function readBytes(path, position, length) {
   // On iOS a length of 0 reads to the end of the file.
   if (length === 0) {
@@ -91,8 +96,7 @@ export function createFileSystem() {
     makeDirectory: path => awaitWrite(RNFS.mkdir(path)),
     remove,
     move,
-    // react-native-fs would decode UTF-8 in JavaScript.
-    readText: path => BlobUtil.fs.readFile(path, 'utf8').catch(throwReadError),
+    readText,
     readBytes,
     writeBytes: (path, bytes) =>
       awaitWrite(
