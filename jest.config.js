@@ -24,6 +24,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
+  '@sentry',
   '@shopify/flash-list',
   'immer',
   'lucide-react-native',

@@ -15,7 +15,7 @@ const RESERVED_BYTES = 32 * 1024 * 1024;
 
 export const getFreeSpace = async () => (await getFSInfo()).freeSpace;
 
-/** Libraries also report a full disk as ENOENT or a failed rollback, so this reads the free space. */
+/** Libraries also report a full disk as ENOENT or an I/O error, so this reads the free space. */
 export async function isDiskFullError(error, byteCount = 0) {
   return (
     DISK_FULL_PATTERN.test(`${error.code} ${error.message}`) ||
