@@ -21,14 +21,11 @@ export function Mailbox({serverUrl}) {
       <h2>Mailbox</h2>
       {messages === null && <p>The server is not running.</p>}
       {messages?.length === 0 && <p>Sign-in codes arrive here.</p>}
-      {messages
-        ?.toSorted((left, right) => right.sentAt - left.sentAt)
-        .slice(0, MESSAGE_COUNT)
-        .map(({email, code, sentAt}) => (
-          <p key={`${email} ${sentAt}`}>
-            <code>{code}</code> {email}
-          </p>
-        ))}
+      {messages?.slice(0, MESSAGE_COUNT).map(({email, code, sentAt}) => (
+        <p key={`${email} ${sentAt}`}>
+          <code>{code}</code> {email}
+        </p>
+      ))}
     </>
   );
 }
