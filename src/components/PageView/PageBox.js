@@ -6,7 +6,7 @@ import styles from './styles';
  * A view laid out at `size` and transformed to cover `region` of the page. An image inside it is
  * decoded at `size`, so it stays sharp however small the region is.
  */
-export function PageBox({layout, viewport, region, size, style, children}) {
+export function PageBox({layout, viewport, region, size, style, ...viewProps}) {
   const {width, height} = size;
   const animatedStyle = useAnimatedStyle(() => {
     const {scale} = viewport.value;
@@ -25,8 +25,6 @@ export function PageBox({layout, viewport, region, size, style, children}) {
     };
   });
   return (
-    <Animated.View style={[styles.box, {width, height}, style, animatedStyle]}>
-      {children}
-    </Animated.View>
+<Animated.View style={[styles.box, {width, height}, style, animatedStyle]} {...viewProps} />
   );
 }

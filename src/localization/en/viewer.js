@@ -14,8 +14,6 @@ export default {
   moreActions: 'More actions',
   rotate: 'Rotate page',
   fitPage: 'Fit page',
-  nextPage: 'Next page',
-  previousPage: 'Previous page',
   withdrawn: 'Withdrawn',
   addedOnTablet: 'Added on this tablet',
   loadingPage: 'Opening page',
@@ -24,8 +22,6 @@ export default {
   renderFailedTitle: 'This page could not be shown',
   renderFailed:
     'The other pages may still open. If this keeps happening, import the bundle again.',
-  passwordRequired:
-    'This PDF needs a password. Remove the password and import the bundle again.',
   notInBundle: 'Not in this bundle',
   clamped: (exhibit, page) =>
     `${getExhibitName(exhibit)} has no page ${page}. Showing its last page, ${exhibit.pageCount}.`,

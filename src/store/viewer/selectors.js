@@ -6,6 +6,7 @@ export const selectActiveTool = state => state.viewer.activeTool;
 export const selectBackStack = state => state.viewer.backStack;
 export const selectBackTarget = state => selectBackStack(state).at(-1) ?? null;
 export const selectRotations = state => state.viewer.rotations;
+export const selectJumpCount = state => state.viewer.jumpCount;
 export const selectGoToFocusCount = state => state.viewer.goToFocusCount;
 
 export const selectOpenExhibit = state =>

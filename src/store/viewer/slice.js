@@ -22,21 +22,17 @@ export const rotationRequested = createAction('viewer/rotationRequested');
 
 export const goToFocusRequested = createAction('viewer/goToFocusRequested');
 
+function isJump(cause) {
+  return cause !== NavigationCause.PAGE_TURN && cause !== NavigationCause.RESTORE;
+}
+
 function updateBackStack(state, {exhibitId, page, cause}) {
   const {location, region, backStack} = state;
-  const isSamePage =
-    location?.exhibitId === exhibitId && location.page === page;
+  const isSamePage = location?.exhibitId === exhibitId && location.page === page;
   if (cause === NavigationCause.BACK) {
     backStack.pop();
-  } else if (
-    location &&
-    !isSamePage &&
-    cause !== NavigationCause.PAGE_TURN &&
-    cause !== NavigationCause.RESTORE
-  ) {
-    state.backStack = [...backStack, {...location, region}].slice(
-      -MAX_BACK_ENTRIES,
-    );
+  } else if (location && !isSamePage && isJump(cause)) {
+    state.backStack = [...backStack, {...location, region}].slice(-MAX_BACK_ENTRIES);
   }
 }
 
@@ -53,6 +49,7 @@ const slice = createSlice({
     rotations: {},
     /** @type {'hand'|'highlighter'|'pen'|'eraser'|'pointer'|'callOut'} */
     activeTool: 'hand',
+    jumpCount: 0,
     goToFocusCount: 0,
   },
   reducers: {
@@ -60,6 +57,7 @@ const slice = createSlice({
     pageOpened(state, {payload}) {
       const {exhibitId, page, region} = payload;
       updateBackStack(state, payload);
+      state.jumpCount += Number(isJump(payload.cause));
       state.location = {exhibitId, page};
       state.region = region;
     },

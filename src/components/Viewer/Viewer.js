@@ -1,0 +1,93 @@
+import Files from 'lucide-react-native/icons/files';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {EmptyState} from 'common/EmptyState/EmptyState';
+import {LoadingState} from 'common/LoadingState/LoadingState';
+import {useWindowLayout} from 'hooks/useWindowLayout';
+import strings from 'localization/strings';
+import {panelClosed} from 'store/layout/slice';
+import {selectExhibits} from 'store/matter/selectors';
+import {
+  selectGoToFocusCount,
+  selectJumpCount,
+  selectLocation,
+  selectOpenExhibit,
+} from 'store/viewer/selectors';
+import {Canvas} from './Canvas/Canvas';
+import styles from './styles';
+import {ViewerFooter} from './ViewerFooter';
+import {ViewerHeader} from './ViewerHeader';
+import {ViewerBars, ViewerSheets, ViewerToolbar} from './ViewerSlots';
+
+const NARROW_VIEWER_WIDTH = 600;
+
+/** An overlaid panel would hide the page that was just chosen, or the Go to field. */
+function useOverlaidPanelDismissal() {
+  const dispatch = useDispatch();
+  const {isCompact} = useWindowLayout();
+  const requestCount = useSelector(
+    state => selectJumpCount(state) + selectGoToFocusCount(state),
+  );
+  const dismissPanel = useEffectEvent(
+    () => isCompact && dispatch(panelClosed()),
+  );
+  useEffect(() => {
+    if (requestCount > 0) {
+      dismissPanel();
+    }
+  }, [requestCount]);
+}
+
+function NoPage() {
+  const hasExhibits = useSelector(state => selectExhibits(state).length > 0);
+  return hasExhibits ? (
+    <LoadingState message={strings.viewer.loadingPage} />
+  ) : (
+    <EmptyState
+      icon={Files}
+      message={strings.viewer.empty}
+      title={strings.viewer.emptyTitle}
+    />
+  );
+}
+
+export function Viewer() {
+  const exhibit = useSelector(selectOpenExhibit);
+  const page = useSelector(state => selectLocation(state)?.page);
+  const windowWidth = useWindowLayout().width;
+  const [measuredWidth, setMeasuredWidth] = useState(null);
+  const width = measuredWidth ?? windowWidth;
+  const isNarrow = width < NARROW_VIEWER_WIDTH;
+  useOverlaidPanelDismissal();
+
+  return (
+    <View
+      aria-label={strings.viewer.title}
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+      role="region"
+      style={styles.viewer}>
+      {exhibit ? (
+        <>
+          <ViewerHeader
+            exhibit={exhibit}
+            isNarrow={isNarrow}
+            page={page}
+            width={width}
+          />
+          <ViewerBars />
+          <View style={styles.stage}>
+            <Canvas exhibit={exhibit} page={page} />
+            <View style={styles.toolbar}>
+              <ViewerToolbar />
+            </View>
+          </View>
+          <ViewerFooter exhibit={exhibit} isNarrow={isNarrow} page={page} />
+          <ViewerSheets />
+        </>
+      ) : (
+        <NoPage />
+      )}
+    </View>
+  );
+}

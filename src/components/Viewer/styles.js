@@ -1,0 +1,39 @@
+import {StyleSheet} from 'react-native';
+import {colors} from 'theme/colors';
+
+export default StyleSheet.create({
+  viewer: {flex: 1, minWidth: 0, backgroundColor: colors.card},
+  header: {
+    paddingLeft: 16,
+    paddingRight: 12,
+    paddingVertical: 11,
+    gap: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  headerRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  goTo: {width: 176, marginRight: 6},
+  wideGoTo: {flex: 1},
+  heading: {flex: 1, minWidth: 0},
+  subtitle: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  position: {flexShrink: 1},
+  actions: {flexDirection: 'row'},
+  stage: {flex: 1, backgroundColor: colors.pageBackdrop},
+  toolbar: {
+    position: 'absolute',
+    top: 16,
+    right: 12,
+    bottom: 16,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    paddingRight: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  backButton: {maxWidth: '45%', flexShrink: 1},
+});
