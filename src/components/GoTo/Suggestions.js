@@ -54,7 +54,10 @@ export function Suggestions({
             <Notice result={result} wasRefused={wasRefused} />
             {result.suggestions.map(({exhibit, page}) => (
               <ExhibitRow
-                detail={strings.viewer.goTo.destination(page, exhibit.pageCount)}
+                detail={strings.viewer.goTo.destination(
+                  page,
+                  exhibit.pageCount,
+                )}
                 exhibit={exhibit}
                 isSelected={exhibit === result.target?.exhibit}
                 key={exhibit.id}

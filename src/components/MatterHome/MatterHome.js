@@ -1,3 +1,4 @@
+import Files from 'lucide-react-native/icons/files';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {View} from 'react-native';
@@ -6,6 +7,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Backdrop} from 'common/Backdrop/Backdrop';
 import {Rail} from 'common/Rail/Rail';
 import {RailItem} from 'common/Rail/RailItem';
+import {Exhibits} from 'components/Exhibits/Exhibits';
+import {Viewer} from 'components/Viewer/Viewer';
 import {useBackButton} from 'hooks/useBackButton';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
@@ -21,7 +24,7 @@ import {selectIsGuest} from 'store/workspace/slice';
 import styles from './styles';
 
 /** Rail order: exhibits, hearingList, chronology, search, notes. Each is `{name, icon, panel}`. */
-const TABS = [];
+const TABS = [{name: 'exhibits', icon: Files, panel: Exhibits}];
 
 function MatterRail() {
   const dispatch = useDispatch();
@@ -62,7 +65,7 @@ function MatterPanes() {
   useBackButton(() => dispatch(matterClosed()));
   return (
     <View style={styles.panes}>
-      <View style={styles.viewer} />
+      <Viewer />
       {isPanelOpen && isCompact && (
         <Backdrop
           onDismiss={() => dispatch(panelClosed())}

@@ -7,7 +7,6 @@ export default StyleSheet.create({
   content: {flex: 1, backgroundColor: colors.card},
   // Reversed, so that the panel is drawn last and can overlay the Viewer.
   panes: {flex: 1, flexDirection: 'row-reverse'},
-  viewer: {flex: 1},
   panel: {
     width: sizes.panel,
     maxWidth: '100%',

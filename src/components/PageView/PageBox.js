@@ -25,6 +25,9 @@ export function PageBox({layout, viewport, region, size, style, ...viewProps}) {
     };
   });
   return (
-<Animated.View style={[styles.box, {width, height}, style, animatedStyle]} {...viewProps} />
+    <Animated.View
+      style={[styles.box, {width, height}, style, animatedStyle]}
+      {...viewProps}
+    />
   );
 }

@@ -35,6 +35,10 @@ export default {
     label: 'Go to',
     placeholder: 'Go to C-41, 3',
     suggestions: 'Matching exhibits',
+    destination: (page, pageCount) =>
+      page > pageCount
+        ? `Ends at page ${formatNumber(pageCount)}`
+        : `Page ${formatNumber(page)} of ${formatNumber(pageCount)}`,
     hint: 'Type an exhibit and page, such as C-41, 3, or a page number alone.',
   },
   exhibits: {

@@ -23,16 +23,21 @@ export const rotationRequested = createAction('viewer/rotationRequested');
 export const goToFocusRequested = createAction('viewer/goToFocusRequested');
 
 function isJump(cause) {
-  return cause !== NavigationCause.PAGE_TURN && cause !== NavigationCause.RESTORE;
+  return (
+    cause !== NavigationCause.PAGE_TURN && cause !== NavigationCause.RESTORE
+  );
 }
 
 function updateBackStack(state, {exhibitId, page, cause}) {
   const {location, region, backStack} = state;
-  const isSamePage = location?.exhibitId === exhibitId && location.page === page;
+  const isSamePage =
+    location?.exhibitId === exhibitId && location.page === page;
   if (cause === NavigationCause.BACK) {
     backStack.pop();
   } else if (location && !isSamePage && isJump(cause)) {
-    state.backStack = [...backStack, {...location, region}].slice(-MAX_BACK_ENTRIES);
+    state.backStack = [...backStack, {...location, region}].slice(
+      -MAX_BACK_ENTRIES,
+    );
   }
 }
 

@@ -77,7 +77,16 @@ function Pages({exhibit, page, viewSize}) {
         registerTool,
         tapListeners,
       },
-    [exhibit, page, source, layout, viewport, dispatch, registerTool, tapListeners],
+    [
+      exhibit,
+      page,
+      source,
+      layout,
+      viewport,
+      dispatch,
+      registerTool,
+      tapListeners,
+    ],
   );
 
   const slidePages = [page - 1, page, page + 1].filter(

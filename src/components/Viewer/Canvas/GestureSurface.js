@@ -10,7 +10,12 @@ import {usePageGesture} from './usePageGesture';
 import {useTapHandler} from './useTapHandler';
 
 /** The empty view above the pages that receives every touch. */
-export function GestureSurface({toolName, tool, pagerPosition, onRegionChange}) {
+export function GestureSurface({
+  toolName,
+  tool,
+  pagerPosition,
+  onRegionChange,
+}) {
   const dispatch = useDispatch();
   const viewer = useViewer();
   const {exhibit, page, layout, viewport} = viewer;

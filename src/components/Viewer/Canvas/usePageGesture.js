@@ -49,7 +49,12 @@ function convertTouch({id, x, y, pointerType, pressure}) {
 function getToolPoint({layout, viewport}, pointer) {
   'worklet';
   const {x, y} = convertViewToPage(layout, viewport.get(), pointer);
-  return {x, y, pressure: pointer.pressure, isStylus: pointer.kind === 'stylus'};
+  return {
+    x,
+    y,
+    pressure: pointer.pressure,
+    isStylus: pointer.kind === 'stylus',
+  };
 }
 
 function runCommand(scene, drag, command) {
