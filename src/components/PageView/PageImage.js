@@ -51,6 +51,8 @@ function RegionImage({
           fadeDuration={0}
           onError={handleError}
           onLoad={handleLoad}
+          // Android would otherwise reduce the file to 2,048 pixels.
+          resizeMethod="none"
           resizeMode="stretch"
           source={{uri: image.uri}}
           style={styles.image}

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useEffectEvent} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {
   GestureStateManager,
   PointerType,
@@ -118,12 +118,14 @@ export function usePageGesture(scene) {
   };
 
   // A stroke never continues on another page, in another layout or with another tool.
-  const createInterruption = useEffectEvent(
-    () => () => scheduleOnUI(arbitrate, interruptPointers),
-  );
+  // Clean-ups run before effects, so the interruption reaches the tool that started the stroke.
+  const committedArbitrate = useRef(null);
+  useEffect(() => {
+    committedArbitrate.current = arbitrate;
+  });
   useEffect(
-    () => createInterruption(),
-    [scene.layout, scene.toolName, options.hasTool],
+    () => () => scheduleOnUI(committedArbitrate.current, interruptPointers),
+    [scene.layout, scene.toolName],
   );
 
   return useManualGesture({
