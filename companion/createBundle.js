@@ -172,6 +172,11 @@ async function buildBundle(options, pool, report) {
   });
   await writeMetadata(outputPath, manifest.matter);
   report.manifest = manifest;
+  if (matter.revision === 0) {
+    report.notices.push(
+      'This is a new matter. Keep matter.json in the folder: it makes the next bundle an update of this one.',
+    );
+  }
 }
 
 /**

@@ -1,9 +1,10 @@
 import {once} from 'node:events';
-import {readFileSync} from 'node:fs';
+import {readFileSync, statSync} from 'node:fs';
 import {ReadableStream} from 'node:stream/web';
 import {promisify} from 'node:util';
 import ZipStream from 'zip-stream';
 import {
+  BUNDLE_LIMITS,
   getDocumentEntryName,
   getTextEntryName,
   MANIFEST_ENTRY_NAME,
@@ -117,6 +118,21 @@ export async function writeArchive({
   );
 }
 
+/** The tablet refuses a JSON entry that is too large for its memory. */
+function validateEntrySize({name, content}) {
+  const limit =
+    name === MANIFEST_ENTRY_NAME
+      ? BUNDLE_LIMITS.manifestBytes
+      : BUNDLE_LIMITS.textFileBytes;
+  const size =
+    typeof content === 'string' ? statSync(content).size : content.length;
+  if (size > limit) {
+    throw new InputError(
+      `${name} would exceed ${limit / 1e6} MB. Split the largest document, or the matter.`,
+    );
+  }
+}
+
 /**
  * Validates `manifest`, writes the bundle and returns the manifest as written. Other options
  * are those of `writeArchive`.
@@ -124,9 +140,8 @@ export async function writeArchive({
  */
 export async function writeBundle({manifest, documents, ...archiveOptions}) {
   const validManifest = parseManifest(manifest);
-  await writeArchive({
-    entries: getBundleEntries(validManifest, documents),
-    ...archiveOptions,
-  });
+  const entries = getBundleEntries(validManifest, documents);
+  entries.filter(({name}) => name.endsWith('.json')).forEach(validateEntrySize);
+  await writeArchive({entries, ...archiveOptions});
   return validManifest;
 }

@@ -21,6 +21,9 @@ const OMITTED_PATTERN = new RegExp(
   `^\\W*${OMITTED_WORDS}(\\W*$| (on|by|per) | ?[(:] ?| [-–] )|[[(]${OMITTED_WORDS}[\\])]$`,
   'i',
 );
+/** "Exh 41" and "Volume 2" have the shape of a label, but no party's prefix. */
+const NON_PREFIX_PATTERN =
+  /^(EXH?|NO|PART|VOL|VOLUME|BINDER|BUNDLE|FOLDER|PAGE|TOTAL)$/;
 const LANGUAGE_TAG_PATTERN = /[\s_-]+\(?(?!bis|ter)[a-z]{2,3}\)?$/i;
 
 function normalizeCell(text) {
@@ -39,8 +42,9 @@ function parseLabelCell(text) {
       .replace(LANGUAGE_TAG_PATTERN, '')
       .replace(/ ?\(([a-z]+)\)$/i, '$1'),
   );
-  // "Exhibit 41" has no party prefix, although it has the shape of a label.
-  return label && !/^(EXH?|NO)$/.test(label.prefix) ? formatLabel(label) : null;
+  return label && !NON_PREFIX_PATTERN.test(label.prefix)
+    ? formatLabel(label)
+    : null;
 }
 
 /** Returns the indexes of the `cells` that could head the column of `field`, best first. */
@@ -55,7 +59,11 @@ function findColumns(cells, field) {
 
 function isHeader(cells) {
   const hasColumn = field => findColumns(cells, field).length > 0;
-  return hasColumn('label') && ['title', 'date', 'file'].some(hasColumn);
+  return (
+    hasColumn('label') &&
+    ['title', 'date', 'file'].some(hasColumn) &&
+    !cells.some(cell => /^[a-z]+-\d/i.test(cell))
+  );
 }
 
 /** A "No." column may only count the rows, so the label column is the one with most labels. */

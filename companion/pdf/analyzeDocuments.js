@@ -13,6 +13,9 @@ function describeFailure(failure) {
   if (failure === 'ERR_FS_FILE_TOO_LARGE') {
     return 'is larger than 2 GB. Split it into parts, such as C-41a and C-41b.';
   }
+  if (failure === 'ENOSPC') {
+    return 'cannot be prepared, because the disk is full.';
+  }
   if (/^E[A-Z]+$/.test(failure)) {
     return `cannot be opened (${failure}). Close it in other programs and try again.`;
   }

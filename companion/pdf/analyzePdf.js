@@ -76,26 +76,12 @@ function findPageNumbers(pages, predicate) {
   return pages.flatMap((page, index) => (predicate(page) ? [index + 1] : []));
 }
 
-/**
- * Writes the text file of the PDF at `filePath` to `cacheDirectory`, and for a brief its words
- * and links. Returns their hashes and a summary, or `{failure}` with an error's code or name.
- */
-export default async function analyzePdf({
-  filePath,
-  cacheDirectory,
-  ...options
-}) {
-  let sha256;
-  let pages;
-  try {
-    const bytes = readFileSync(filePath);
-    sha256 = hashBytes(bytes);
-    pages = await analyzePages(bytes, options);
-  } catch (error) {
-    return {failure: typeof error.code === 'string' ? error.code : error.name};
-  }
+async function analyzeFile({filePath, cacheDirectory, ...options}) {
+  const bytes = readFileSync(filePath);
+  const sha256 = hashBytes(bytes);
+  const pages = await analyzePages(bytes, options);
   if (pages.length === 0) {
-    return {failure: 'InvalidPDFException'};
+    throw new RangeError(`${filePath} has no pages`);
   }
   return {
     sha256,
@@ -113,4 +99,15 @@ export default async function analyzePdf({
     commentPages: findPageNumbers(pages, page => page.hasComments),
     truncatedPages: findPageNumbers(pages, page => page.isTruncated),
   };
+}
+
+/**
+ * Writes the text file of the PDF at `task.filePath` to `task.cacheDirectory`, and for a brief its
+ * words and links. Returns their hashes and a summary, or `{failure}` with an error's code or
+ * name, which an error loses on its way to the main thread.
+ */
+export default function analyzePdf(task) {
+  return analyzeFile(task).catch(error => ({
+    failure: typeof error.code === 'string' ? error.code : error.name,
+  }));
 }

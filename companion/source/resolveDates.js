@@ -15,6 +15,13 @@ function describeProof({location, dateText}, order) {
   return `${location} has "${dateText}", ${ORDER_NAMES[order]}`;
 }
 
+function describeInvalidDate({location, dateText}) {
+  const advice = /^\d{5}(\.\d+)?$/.test(dateText)
+    ? 'It looks like a date that Excel shows as a number: format the column as dates.'
+    : 'Write it like 4 March 2019, March 2019 or "undated".';
+  return `${location}: "${dateText}" is not a date. ${advice}`;
+}
+
 function reportAmbiguity(entries, proofs, report) {
   const [{location, dateText}] = entries;
   const others =
@@ -60,9 +67,7 @@ export function resolveDates(sources, dateOrder, report) {
   const ambiguousEntries = [];
   const dates = entries.map(entry => {
     if (!entry.readings) {
-      report.errors.push(
-        `${entry.location}: "${entry.dateText}" is not a date. Write it like 4 March 2019, March 2019 or "undated".`,
-      );
+      report.errors.push(describeInvalidDate(entry));
       return null;
     }
     const {date, isAmbiguous} = selectDate(entry.readings, order);

@@ -25,6 +25,7 @@ const LABEL_PATTERN = new RegExp(
   `(^|[^\\p{L}\\d])([a-z]{1,6})( ?- ?| ?)(\\d{1,6})(?:[ -]?(${ORDINALS})|\\(([a-z])\\)|([a-z]))?(?![\\p{L}\\d])`,
   'giu',
 );
+const SUBNUMBER_PATTERN = /^\.\d{1,2}(?!\.?\d)/;
 /** A scanner's or camera's counter, as in "IMG 0041" or "DOC001", is not a label. */
 const COUNTER_PREFIX_PATTERN = /^(img|dsc|doc|scan|file|page|pdf)$/i;
 
@@ -57,7 +58,11 @@ function extractLabel(text, prefixes) {
   const match = [...text.matchAll(LABEL_PATTERN)].find(candidate =>
     isPlausibleLabel(candidate, prefixes),
   );
-  if (!match) {
+  // "C-41.1" is a numbering that a label cannot express, and is not C-41.
+  if (
+    !match ||
+    SUBNUMBER_PATTERN.test(text.slice(match.index + match[0].length))
+  ) {
     return {label: null, remainder: text};
   }
   const [matchedText, before, prefix, , digits, ...suffixes] = match;
