@@ -1,4 +1,4 @@
-import {v5 as createUuidV5} from 'uuid';
+import {getNoteId} from 'domain/markup/content';
 import {buildInserts} from './statements';
 
 const LIST_NAME = 'Hearing list';
@@ -31,7 +31,7 @@ export function buildSampleSeedInserts(
     }),
   );
   const noteRows = notes.map(({label, body}) => ({
-    id: createUuidV5(authorId, findExhibit(label).id),
+    id: getNoteId(findExhibit(label).id, authorId),
     ...recordColumns,
     exhibitId: findExhibit(label).id,
     body,

@@ -3,8 +3,10 @@ import bundleImport from './bundleImport/slice';
 import device from './device/slice';
 import display from './display/slice';
 import layout from './layout/slice';
+import markup from './markup/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
 import matters from './matters/slice';
+import pendingWrites from './pendingWrites/slice';
 import stylus from './stylus/slice';
 import toast from './toast/slice';
 import viewer from './viewer/slice';
@@ -23,11 +25,13 @@ const appReducers = {
 const workspaceReducers = {
   bundleImport,
   matters,
+  pendingWrites,
 };
 
 /** State that is discarded when a matter opens or closes. */
 const matterReducers = {
   layout,
+  markup,
   matter,
   viewer,
 };

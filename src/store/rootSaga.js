@@ -2,9 +2,11 @@ import {all, call} from 'redux-saga/effects';
 import {accountSaga} from './account/saga';
 import {bundleImportSaga} from './bundleImport/saga';
 import {deviceSaga} from './device/saga';
+import {markupSaga} from './markup/saga';
 import {matterSaga} from './matter/saga';
 import {mattersSaga} from './matters/saga';
 import {pageCacheSaga} from './pageCache/saga';
+import {pendingWritesSaga} from './pendingWrites/saga';
 import {stylusSaga} from './stylus/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
 import {viewerSaga} from './viewer/saga';
@@ -21,6 +23,8 @@ const workspaceSagas = [
   matterSaga,
   viewerSaga,
   lastMatterSaga,
+  markupSaga,
+  pendingWritesSaga,
 ];
 
 export function* rootSaga() {

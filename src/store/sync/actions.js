@@ -1,0 +1,7 @@
+import {createAction} from '@reduxjs/toolkit';
+
+/** Markings or notes from the server were committed to the database. */
+export const teamChangesReceived = createAction('sync/teamChangesReceived');
+
+/** A marking or note of the user was committed with `isPendingSync` set. */
+export const localChangeSaved = createAction('sync/localChangeSaved');
