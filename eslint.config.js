@@ -115,7 +115,7 @@ module.exports = [
   ...reactNativeConfig,
   {
     files: ['**/*.js', '**/*.mjs'],
-    languageOptions: {globals: globals.es2021},
+    languageOptions: {globals: {...globals.es2021, performance: 'readonly'}},
     rules: {
       'no-bitwise': 'off',
       'no-undef': 'error',

@@ -1,5 +1,6 @@
 import {AppRegistry} from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
+import {createBackend} from 'http/backend';
 import {createAppState} from 'services/appState';
 import {createAppSwitcherOverlay} from 'services/appSwitcherOverlay';
 import {createArchive} from 'services/archive';
@@ -44,6 +45,7 @@ const services = {
   appState: createAppState(),
   appSwitcherOverlay: createAppSwitcherOverlay(),
   archive: createArchive({fileSystem}),
+  backend: createBackend(),
   battery: createBattery(),
   billing: createBilling(),
   clipboard: createClipboard(),

@@ -5,8 +5,12 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import {OverlayHost} from 'common/Overlay/OverlayHost';
 import {WindowLayoutProvider} from 'common/WindowLayout/WindowLayoutProvider';
+import {AccountDialogs} from 'components/Account/AccountDialogs';
 import {AppStatusBar} from 'components/AppStatusBar/AppStatusBar';
 import {ImportDialog} from 'components/Import/ImportDialog';
+import {LicenceCheck} from 'components/Licence/LicenceCheck';
+import {LicenceDialogs} from 'components/Licence/LicenceDialogs';
+import {LockGate} from 'components/Lock/LockGate';
 import {DeleteMatterDialog} from 'components/Matters/DeleteMatterDialog';
 import {ToastHost} from 'components/ToastHost/ToastHost';
 import {ServicesContext} from 'hooks/useServices';
@@ -19,16 +23,21 @@ export function App({services, store}) {
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <QueryClientProvider client={queryClient}>
+          <LicenceCheck />
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <WindowLayoutProvider>
-                <OverlayHost>
-                  <AppNavigator />
-                  <ImportDialog />
-                  <DeleteMatterDialog />
-                </OverlayHost>
+                <LockGate>
+                  <OverlayHost>
+                    <AppNavigator />
+                    <ImportDialog />
+                    <DeleteMatterDialog />
+                    <LicenceDialogs />
+                    <AccountDialogs />
+                  </OverlayHost>
+                  <ToastHost />
+                </LockGate>
                 <AppStatusBar />
-                <ToastHost />
               </WindowLayoutProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

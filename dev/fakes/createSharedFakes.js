@@ -1,3 +1,5 @@
+import {createFakeBackend} from './backend/createFakeBackend';
+import {createInMemoryServer} from './backend/inMemoryServer';
 import {createFakeBilling} from './billing';
 import {
   createFakeAppState,
@@ -18,12 +20,14 @@ import {createFakeClipboard, createFakeShare} from './sharing';
  * The fakes that Jest and the preview construct alike. In each fake, the methods of the service
  * come first, and the controls for tests follow after a blank line.
  *
+ * @param server An in-memory server, which tablets may share, or the real `backend` adapter.
  * @param systemUi Optional `showPrompt`, `showPicker`, `onCopy` and `onShare` callbacks.
  */
 export function createSharedFakes({
   driver,
   fileSystem,
   storage,
+  server = createInMemoryServer({storage}),
   systemUi = {},
 }) {
   const {showPrompt, showPicker, onCopy, onShare} = systemUi;
@@ -32,6 +36,7 @@ export function createSharedFakes({
     network,
     appState: createFakeAppState(),
     appSwitcherOverlay: createFakeToggle(),
+    backend: createFakeBackend({server, network}),
     battery: createFakeBattery(),
     billing: createFakeBilling({storage}),
     clipboard: createFakeClipboard({onCopy}),
@@ -41,7 +46,11 @@ export function createSharedFakes({
     },
     crashReporter: {start() {}},
     device: {platform: 'ios', systemMajorVersion: 18, appVersion: '1.0.0'},
-    downloader: createFakeDownloader({fileSystem, network}),
+    downloader: createFakeDownloader({
+      fileSystem,
+      network,
+      sendRequest: server.fetchBundle,
+    }),
     externalDisplay: createFakeExternalDisplay(),
     filePicker: createFakeFilePicker({driver, fileSystem, showPicker}),
     keepAwake: createFakeToggle(),

@@ -1,7 +1,11 @@
 import {throwIfAborted} from 'services/abortSignal';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
 
-export function createFakeDownloader({fileSystem, network}) {
+export function createFakeDownloader({
+  fileSystem,
+  network,
+  sendRequest = fetch,
+}) {
   function throwIfOffline() {
     if (!network.getIsConnected()) {
       throw new Error('network is offline');
@@ -10,7 +14,11 @@ export function createFakeDownloader({fileSystem, network}) {
 
   async function fetchBody({url, headers, onProgress, signal}) {
     throwIfOffline();
-    const response = await fetch(url, {headers, signal, cache: 'no-store'});
+    const response = await sendRequest(url, {
+      headers,
+      signal,
+      cache: 'no-store',
+    });
     const chunks = [];
     let receivedBytes = 0;
     for await (const chunk of response.body ?? []) {

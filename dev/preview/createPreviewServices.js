@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+import {createBackend} from 'http/backend';
 import {createFakeArchive} from '../fakes/archive';
 import {createBlobDriver} from '../fakes/browser/blobDriver';
 import {CitationDragView} from '../fakes/browser/CitationDragView';
@@ -49,10 +50,12 @@ export async function createPreviewServices() {
     return result;
   }
 
+  const {serverUrl, platform} = getDeviceOptions();
   const sharedFakes = createSharedFakes({
     driver,
     fileSystem,
     storage: localStorage,
+    ...(serverUrl && {server: createBackend()}),
     systemUi: {
       showPrompt,
       showPicker: async options =>
@@ -61,7 +64,6 @@ export async function createPreviewServices() {
       onShare: downloadSharedFile,
     },
   });
-  const {serverUrl, platform} = getDeviceOptions();
   const services = {
     ...sharedFakes,
     fileSystem,

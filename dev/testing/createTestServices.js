@@ -17,9 +17,10 @@ import {createTemporaryDirectory, registerCleanup} from './cleanup';
 
 /**
  * Returns a fake of every service, on real SQLite and a temporary directory. All state lives in
- * the returned object, so a second store on the same services is a restart of the app.
+ * the returned object, so a second store on the same services is a restart of the app. Tablets
+ * that get the same `server` (see createSharedFakes) can share matters.
  */
-export function createTestServices(overrides = {}) {
+export function createTestServices({server, ...overrides} = {}) {
   const driver = createDiskDriver(createTemporaryDirectory());
   const fileSystem = createFakeFileSystem(driver);
   const database = createFakeDatabase({loadSqlJs: initSqlJs});
@@ -39,7 +40,12 @@ export function createTestServices(overrides = {}) {
   });
 
   return {
-    ...createSharedFakes({driver, fileSystem, storage: createMemoryStorage()}),
+    ...createSharedFakes({
+      driver,
+      fileSystem,
+      server,
+      storage: createMemoryStorage(),
+    }),
     database,
     fileSystem,
     pdfReader,

@@ -1,5 +1,6 @@
 import {DEVICE_OPTIONS_KEY} from '../../dev/preview/deviceOptions';
 import {createPen, createTouch} from './input';
+import {signIn} from './signIn';
 
 function seedDeviceOptions([key, options]) {
   if (window.location.pathname === '/app.html' && !localStorage.getItem(key)) {
@@ -54,6 +55,16 @@ export async function launchApp(page, previewUrl, {link, ...options} = {}) {
     advanceTime: milliseconds =>
       page.evaluate(value => window.preview.advanceTime(value), milliseconds),
     openLink: url => app.callService('links', 'openUrl', url),
+
+    signIn: email => signIn(page, {email, serverUrl: options.serverUrl}),
+
+    /** Calls a control of the in-memory server: `callServer('revokeAllSessions')`. */
+    callServer: (...call) =>
+      page.evaluate(
+        ([method, ...args]) =>
+          window.preview.services.backend.server[method](...args),
+        call,
+      ),
 
     async openSample() {
       const button = page.getByRole('button', {name: 'Try the sample matter'});

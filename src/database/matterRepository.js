@@ -28,6 +28,12 @@ export async function listMatters(database) {
   return rows.map(convertMatterRow);
 }
 
+export function saveMatterLock(database, matterId, isLocked) {
+  return database.executeBatch([
+    ['UPDATE Matter SET locked = ? WHERE id = ?', [Number(isLocked), matterId]],
+  ]);
+}
+
 /** Counts the work on a matter of which the server has no copy. */
 export async function countLocalWork(database, matterId) {
   const [counts] = await database.query(

@@ -1,17 +1,25 @@
+import account from './en/account';
 import app from './en/app';
 import bundleImport from './en/bundleImport';
 import common from './en/common';
+import licence from './en/licence';
+import lock from './en/lock';
 import markup from './en/markup';
 import matter from './en/matter';
 import matters from './en/matters';
+import settings from './en/settings';
 import viewer from './en/viewer';
 
 export default {
+  account,
   app,
   bundleImport,
   common,
+  licence,
+  lock,
   markup,
   matter,
   matters,
+  settings,
   viewer,
 };

@@ -1,10 +1,15 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSelector} from 'react-redux';
+import {Download} from 'components/Download/Download';
 import {MatterHome} from 'components/MatterHome/MatterHome';
+import {Matters} from 'components/Matters/Matters';
+import {Notices} from 'components/Settings/Notices';
+import {Settings} from 'components/Settings/Settings';
 import {Startup} from 'components/Startup/Startup';
+import {Welcome} from 'components/Welcome/Welcome';
 import {selectMatterId} from 'store/matter/selectors';
-import {selectWorkspace} from 'store/workspace/slice';
+import {selectIsGuest, selectWorkspace} from 'store/workspace/slice';
 import {colors} from 'theme/colors';
 import {Routes} from './routes';
 
@@ -20,10 +25,22 @@ const SCREEN_OPTIONS = {
 function useAvailableScreens() {
   const {status} = useSelector(selectWorkspace);
   const matterId = useSelector(selectMatterId);
-  if (status === 'ready' && matterId) {
+  const isGuest = useSelector(selectIsGuest);
+  if (status !== 'ready') {
+    return {[Routes.STARTUP]: Startup};
+  }
+  if (matterId) {
     return {[Routes.MATTER_HOME]: MatterHome};
   }
-  return {[Routes.STARTUP]: Startup};
+  if (isGuest) {
+    return {[Routes.WELCOME]: Welcome};
+  }
+  return {
+    [Routes.MATTERS]: Matters,
+    [Routes.DOWNLOAD]: Download,
+    [Routes.SETTINGS]: Settings,
+    [Routes.NOTICES]: Notices,
+  };
 }
 
 export function AppNavigator() {

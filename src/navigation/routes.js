@@ -4,5 +4,6 @@ export const Routes = Object.freeze({
   MATTERS: 'Matters',
   DOWNLOAD: 'Download',
   SETTINGS: 'Settings',
+  NOTICES: 'Notices',
   MATTER_HOME: 'MatterHome',
 });

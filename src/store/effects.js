@@ -1,5 +1,5 @@
 import {eventChannel, buffers} from 'redux-saga';
-import {call, getContext, put, take} from 'redux-saga/effects';
+import {call, getContext, put, select, take} from 'redux-saga/effects';
 import strings from 'localization/strings';
 import {ErrorCode} from 'services/errorCodes';
 import {toastShown} from './toast/slice';
@@ -42,5 +42,12 @@ export function* forwardEvents(service, createAction) {
     }
   } finally {
     channel.close();
+  }
+}
+
+/** Returns as soon as `selector` gives a truthy value for the store's state. */
+export function* waitUntil(selector) {
+  while (!(yield select(selector))) {
+    yield take('*');
   }
 }

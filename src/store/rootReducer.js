@@ -1,8 +1,11 @@
 import {combineReducers} from '@reduxjs/toolkit';
+import account from './account/slice';
 import bundleImport from './bundleImport/slice';
 import device from './device/slice';
 import display from './display/slice';
 import layout from './layout/slice';
+import licence from './licence/slice';
+import lock from './lock/slice';
 import markup from './markup/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
 import matters from './matters/slice';
@@ -14,6 +17,7 @@ import workspace, {workspaceRequested} from './workspace/slice';
 
 /** State that lasts as long as the app runs. */
 const appReducers = {
+  account,
   device,
   display,
   stylus,
@@ -24,6 +28,8 @@ const appReducers = {
 /** State that is discarded when the account changes. */
 const workspaceReducers = {
   bundleImport,
+  licence,
+  lock,
   matters,
   pendingWrites,
 };

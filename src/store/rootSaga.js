@@ -2,6 +2,8 @@ import {all, call} from 'redux-saga/effects';
 import {accountSaga} from './account/saga';
 import {bundleImportSaga} from './bundleImport/saga';
 import {deviceSaga} from './device/saga';
+import {licenceSaga} from './licence/saga';
+import {appSwitcherOverlaySaga, lockSaga} from './lock/saga';
 import {markupSaga} from './markup/saga';
 import {matterSaga} from './matter/saga';
 import {mattersSaga} from './matters/saga';
@@ -18,6 +20,8 @@ import {watchWorkspace} from './workspace/saga';
  * its own, usually through `withFailureToast`.
  */
 const workspaceSagas = [
+  licenceSaga,
+  lockSaga,
   mattersSaga,
   bundleImportSaga,
   matterSaga,
@@ -33,6 +37,7 @@ export function* rootSaga() {
     call(deviceSaga),
     call(pageCacheSaga),
     call(stylusSaga),
+    call(appSwitcherOverlaySaga),
     call(accountSaga),
   ]);
 }

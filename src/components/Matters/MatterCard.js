@@ -7,6 +7,7 @@ import {Badge} from 'common/Badge/Badge';
 import {MenuButton} from 'common/Menu/MenuButton';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {LockButton} from 'components/Lock/LockButton';
 import {formatRecentDate} from 'localization/format';
 import strings from 'localization/strings';
 import {matterOpenRequested} from 'store/matter/slice';
@@ -19,6 +20,7 @@ function CardControls({matter}) {
   const dispatch = useDispatch();
   return (
     <View style={styles.controls}>
+      <LockButton matter={matter} />
       <MenuButton
         color={colors.secondaryText}
         items={[

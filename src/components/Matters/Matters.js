@@ -6,7 +6,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {LoadingState} from 'common/LoadingState/LoadingState';
+import {SignInNeededBanner} from 'components/Account/SignInNeededBanner';
 import {HomeLayout} from 'components/HomeLayout/HomeLayout';
+import {LicenceBanner} from 'components/Licence/LicenceBanner';
 import strings from 'localization/strings';
 import {Routes} from 'navigation/routes';
 import {
@@ -84,6 +86,8 @@ export function Matters() {
       actions={<HeaderActions />}
       subtitle={matters.length > 0 && strings.matters.summary(matters.length)}
       title={strings.matter.matters}>
+      <SignInNeededBanner />
+      <LicenceBanner />
       <MattersContent matters={matters} />
     </HomeLayout>
   );

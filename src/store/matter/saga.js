@@ -4,6 +4,7 @@ import {findMatter} from 'database/matterRepository';
 import {listParties} from 'database/partyRepository';
 import strings from 'localization/strings';
 import {callRepository, withFailureToast} from 'store/effects';
+import {authenticateForOpening} from 'store/lock/authenticate';
 import {toastShown} from 'store/toast/slice';
 import {selectMatterId} from './selectors';
 import {
@@ -29,7 +30,8 @@ function* openMatter({payload: {matterId, target}}) {
     yield put(toastShown({message: strings.matter.notOnTablet}));
     return;
   }
-  yield put(matterOpened({...contents, target}));
+  const isAllowed = yield call(authenticateForOpening, contents.matter);
+  yield put(isAllowed ? matterOpened({...contents, target}) : matterClosed());
 }
 
 function* refreshMatter() {

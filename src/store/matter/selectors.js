@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {selectIsLicensed} from 'store/account/selectors';
 
 export const selectMatter = state => state.matter.matter;
 export const selectMatterId = state => state.matter.matter?.id ?? null;
@@ -27,5 +28,8 @@ export const selectExhibitById = (state, exhibitId) =>
 
 /** @returns {'sample'|'licence'|null} Why the open matter cannot be edited. */
 export function selectReadOnlyReason(state) {
-  return selectMatter(state)?.source === 'sample' ? 'sample' : null;
+  if (selectMatter(state)?.source === 'sample') {
+    return 'sample';
+  }
+  return selectIsLicensed(state) ? null : 'licence';
 }

@@ -14,9 +14,12 @@ const slice = createSlice({
     toastShown(state, {payload}) {
       state.current = {tone: 'info', ...payload};
     },
+    toastCleared(state) {
+      state.current = null;
+    },
   },
 });
 
-export const {toastShown} = slice.actions;
+export const {toastShown, toastCleared} = slice.actions;
 export const selectToast = state => state.toast.current;
 export default slice.reducer;

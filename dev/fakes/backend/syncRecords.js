@@ -1,0 +1,94 @@
+import {isWinningVersion} from 'domain/merge';
+import {ApiError} from 'http/apiError';
+
+const MAX_REQUEST_RECORDS = 200;
+const MAX_REQUEST_BYTES = 4 * 2 ** 20;
+const MAX_PAYLOAD_BYTES = 256 * 2 ** 10;
+const MAX_PAGE_RECORDS = 500;
+const MAX_PAGE_BYTES = 2 * 2 ** 20;
+
+const countBytes = text => new TextEncoder().encode(text ?? '').length;
+
+function findRefusalCode(change, stored, user) {
+  const isValid =
+    /^[\w:-]{1,128}$/.test(change.id) &&
+    ['markup', 'note'].includes(change.kind) &&
+    change.updatedAt >= 0 &&
+    (change.deleted || typeof change.payload === 'string');
+  if (!isValid) {
+    return 'invalid_record';
+  }
+  if (!change.deleted && countBytes(change.payload) > MAX_PAYLOAD_BYTES) {
+    return 'payload_too_large';
+  }
+  if (stored && stored.authorId !== user.id) {
+    return 'not_author';
+  }
+  return stored && stored.kind !== change.kind ? 'invalid_record' : null;
+}
+
+function createRecord({id, kind, updatedAt, deleted, payload}, stored, user) {
+  const now = Date.now();
+  return {
+    id,
+    kind,
+    authorId: user.id,
+    authorEmail: user.email,
+    updatedAt:
+      updatedAt > now ? Math.max(now, (stored?.updatedAt ?? 0) + 1) : updatedAt,
+    deleted,
+    payload: deleted ? null : payload,
+  };
+}
+
+/** `log.entries` holds the current version of each record, in the order of its last change. */
+function applyChange(log, user, change) {
+  const {id} = change;
+  const stored = log.entries.find(entry => entry.record.id === id)?.record;
+  const code = findRefusalCode(change, stored, user);
+  if (code) {
+    return {id, status: 'refused', code};
+  }
+  const record = createRecord(change, stored, user);
+  if (stored && isWinningVersion(stored, record)) {
+    return {id, status: 'superseded', record: stored};
+  }
+  const isRepeat =
+    stored?.payload === record.payload && change.updatedAt > Date.now();
+  if (stored && (isRepeat || !isWinningVersion(record, stored))) {
+    return {id, status: 'accepted', updatedAt: stored.updatedAt};
+  }
+  log.entries = log.entries.filter(entry => entry.record.id !== id);
+  log.entries.push({record, revision: ++log.revision});
+  return {id, status: 'accepted', updatedAt: record.updatedAt};
+}
+
+function readPage(log, sinceRevision) {
+  const entries = log.entries.filter(entry => entry.revision > sinceRevision);
+  const page = [];
+  let byteCount = 0;
+  for (const entry of entries) {
+    page.push(entry);
+    byteCount += countBytes(entry.record.payload);
+    if (page.length === MAX_PAGE_RECORDS || byteCount > MAX_PAGE_BYTES) {
+      break;
+    }
+  }
+  const hasMore = page.length < entries.length;
+  return {
+    records: page.map(entry => entry.record),
+    revision: hasMore ? page.at(-1).revision : log.revision,
+    hasMore,
+  };
+}
+
+export function syncRecords(log, user, request) {
+  if (countBytes(JSON.stringify(request)) > MAX_REQUEST_BYTES) {
+    throw new ApiError('request_too_large', 'body exceeds 4 MiB');
+  }
+  if (request.records.length > MAX_REQUEST_RECORDS) {
+    throw new ApiError('invalid_request', 'records exceeds 200 items');
+  }
+  const results = request.records.map(change => applyChange(log, user, change));
+  return {results, ...readPage(log, request.sinceRevision)};
+}

@@ -1,0 +1,51 @@
+import FolderClosed from 'lucide-react-native/icons/folder-closed';
+import {useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {useServices} from 'hooks/useServices';
+import {formatByteSize} from 'localization/format';
+import strings from 'localization/strings';
+import {selectMatters} from 'store/matters/slice';
+import {MatterSettings} from './MatterSettings';
+import {SettingsCard, SettingsRow, SettingsSection} from './SettingsCard';
+
+function useStorageSummary(matters) {
+  const {fileSystem} = useServices();
+  const [freeBytes, setFreeBytes] = useState(null);
+  const usedBytes = matters.reduce((sum, matter) => sum + matter.sizeBytes, 0);
+
+  useEffect(() => {
+    fileSystem.getFreeSpace().then(setFreeBytes, () => setFreeBytes(null));
+  }, [fileSystem, usedBytes]);
+
+  return [
+    usedBytes > 0 && strings.settings.used(formatByteSize(usedBytes)),
+    freeBytes !== null && strings.settings.free(formatByteSize(freeBytes)),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function MattersSection() {
+  const matters = useSelector(selectMatters);
+  const summary = useStorageSummary(matters);
+  return (
+    <SettingsSection summary={summary || null} title={strings.settings.matters}>
+      {matters.length === 0 && (
+        <SettingsCard>
+          <SettingsRow
+            description={strings.settings.noMattersHelp}
+            icon={FolderClosed}
+            title={strings.settings.noMatters}
+          />
+        </SettingsCard>
+      )}
+      {matters.map((matter, index) => (
+        <MatterSettings
+          isInitiallyExpanded={index === 0}
+          key={matter.id}
+          matter={matter}
+        />
+      ))}
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,43 @@
+import {View} from 'react-native';
+import Logo from 'assets/logo.svg';
+import {Text} from 'common/Text/Text';
+import {useWindowLayout} from 'hooks/useWindowLayout';
+import strings from 'localization/strings';
+import {colors} from 'theme/colors';
+import {MarkedPage} from './MarkedPage';
+import styles from './styles';
+
+/** The navy half of Welcome: beside the form in landscape, above it otherwise. */
+export function Hero() {
+  const {isCompact, isNarrow} = useWindowLayout();
+  return (
+    <View
+      style={[
+        styles.hero,
+        isCompact ? styles.heroAbove : styles.heroBeside,
+        isNarrow && styles.narrowHero,
+      ]}>
+      <View style={styles.brand}>
+        <View aria-hidden>
+          <Logo height={44} width={44} />
+        </View>
+        <Text color={colors.white} style={styles.brandName} variant="title">
+          {strings.common.appName}
+        </Text>
+      </View>
+      <View style={[styles.pitch, isNarrow && styles.narrowPitch]}>
+        <Text
+          color={colors.white}
+          maxFontSizeMultiplier={1}
+          style={!isNarrow && styles.headline}
+          variant="display">
+          {strings.account.headline}
+        </Text>
+        <Text color={colors.textOnNavy} variant="heading" weight="regular">
+          {strings.account.introduction}
+        </Text>
+      </View>
+      {!isCompact && <MarkedPage />}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import {StyleSheet} from 'react-native';
+import {colors} from 'theme/colors';
+import {sizes} from 'theme/metrics';
+
+export default StyleSheet.create({
+  screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.card},
+  hero: {
+    paddingHorizontal: 56,
+    paddingTop: 48,
+    backgroundColor: colors.navy,
+    overflow: 'hidden',
+  },
+  heroBeside: {width: '55%'},
+  heroAbove: {paddingBottom: 24},
+  narrowHero: {paddingHorizontal: 32, paddingTop: 24, paddingBottom: 0},
+  brand: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  brandName: {fontSize: 24, lineHeight: 34},
+  pitch: {maxWidth: 400, marginTop: 56, marginBottom: 32, gap: 12},
+  narrowPitch: {marginTop: 16, marginBottom: 28},
+  headline: {fontSize: 40, lineHeight: 48},
+  pane: {flex: 1},
+  paneContent: {flexGrow: 1},
+  formFrame: {
+    flexGrow: 1,
+    padding: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  form: {width: '100%', maxWidth: 378, gap: 24},
+  heading: {gap: 4},
+  separator: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  rule: {flex: 1, height: 1, backgroundColor: colors.divider},
+  sampleButton: {minHeight: 48},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 4,
+  },
+  link: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  linkText: {textDecorationLine: 'underline'},
+});
