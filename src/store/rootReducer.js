@@ -9,6 +9,7 @@ import lock from './lock/slice';
 import markup from './markup/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
 import matters from './matters/slice';
+import pageWords from './pageWords/slice';
 import pendingWrites from './pendingWrites/slice';
 import stylus from './stylus/slice';
 import toast from './toast/slice';
@@ -39,6 +40,7 @@ const matterReducers = {
   layout,
   markup,
   matter,
+  pageWords,
   viewer,
 };
 

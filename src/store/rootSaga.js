@@ -8,6 +8,7 @@ import {markupSaga} from './markup/saga';
 import {matterSaga} from './matter/saga';
 import {mattersSaga} from './matters/saga';
 import {pageCacheSaga} from './pageCache/saga';
+import {pageWordsSaga} from './pageWords/saga';
 import {pendingWritesSaga} from './pendingWrites/saga';
 import {stylusSaga} from './stylus/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
@@ -28,6 +29,7 @@ const workspaceSagas = [
   viewerSaga,
   lastMatterSaga,
   markupSaga,
+  pageWordsSaga,
   pendingWritesSaga,
 ];
 

@@ -85,6 +85,22 @@ export const initialSchema = [
   )`,
   'CREATE UNIQUE INDEX PageTextByPage ON PageText (exhibitId, page)',
 
+  // One row for each PageText row that needs recognition. While the page's source is 'ocr',
+  // wordsJson holds its word boxes and embeddedText the text that they replaced.
+  `CREATE TABLE OcrPage (
+    pageTextId INTEGER PRIMARY KEY,
+    matterId TEXT NOT NULL,
+    exhibitId TEXT NOT NULL,
+    documentSha256 TEXT NOT NULL,
+    page INTEGER NOT NULL,
+    state TEXT NOT NULL CHECK (state IN ('pending', 'done', 'failed', 'cleared')),
+    startCount INTEGER NOT NULL DEFAULT 0,
+    embeddedText TEXT,
+    wordsJson TEXT
+  )`,
+  'CREATE INDEX OcrPageByMatter ON OcrPage (matterId, state)',
+  'CREATE INDEX OcrPageByExhibit ON OcrPage (exhibitId, state, page)',
+
   // rect is a JSON array with one rectangle for each line of the citation.
   // exhibitId is derived from label, so it may name an exhibit that is not in the bundle.
   `CREATE TABLE CitationLink (

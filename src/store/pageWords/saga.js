@@ -1,0 +1,53 @@
+import {
+  call,
+  getContext,
+  put,
+  select,
+  takeEvery,
+  takeLatest,
+} from 'redux-saga/effects';
+import {findRecognizedWords} from 'database/ocrRepository';
+import {getPageSource} from 'domain/pageImage';
+import {callRepository} from 'store/effects';
+import {pageRecognitionFinished} from 'store/ocr/slice';
+import {
+  pageWordsLoaded,
+  pageWordsRequested,
+  selectPageWordsRequest,
+} from './slice';
+
+/** Returns a page's word boxes: the recognised words of a scan, otherwise those of the PDF. */
+export function* loadPageWords(exhibit, page) {
+  const {directory} = yield getContext('workspace');
+  const pageCache = yield getContext('pageCache');
+  return (
+    (yield call(callRepository, findRecognizedWords, exhibit, page)) ??
+    (yield call(
+      pageCache.getPageWords,
+      getPageSource(directory, exhibit, page),
+    ))
+  );
+}
+
+function* storePageWords({payload: {exhibit, page}}) {
+  let words;
+  try {
+    words = yield call(loadPageWords, exhibit, page);
+  } catch {
+    // The Viewer reports a page that cannot be read.
+    words = [];
+  }
+  yield put(pageWordsLoaded({exhibit, page, words}));
+}
+
+function* reloadRecognizedPage({payload}) {
+  const {exhibit, page} = yield select(selectPageWordsRequest);
+  if (exhibit?.id === payload.exhibitId && page === payload.page) {
+    yield put(pageWordsRequested({exhibit, page}));
+  }
+}
+
+export function* pageWordsSaga() {
+  yield takeLatest(pageWordsRequested, storePageWords);
+  yield takeEvery(pageRecognitionFinished, reloadRecognizedPage);
+}
