@@ -45,7 +45,10 @@ export async function getPageBox(page) {
 /** Signs in, imports the bundle at `bundlePath` and opens its matter. */
 export async function openBundle(app, bundlePath) {
   await app.signIn();
-  await app.openFile(bundlePath);
+  await app.pickFiles(
+    app.page.getByRole('button', {name: 'Import bundle file'}).first(),
+    bundlePath,
+  );
   await app.page.getByRole('button', {name: 'Open matter'}).click();
   await getGoToField(app.page).waitFor();
 }

@@ -23,7 +23,13 @@ function clamp(value, minimum, maximum) {
  * Describes one page in one view. `rotation` is clockwise degrees. The page is fitted to `frame`,
  * the view without its `insets`.
  */
-export function createLayout({pageSize, viewSize, rotation = 0, insets}) {
+export function createLayout({
+  pageSize,
+  viewSize,
+  rotation = 0,
+  insets,
+  maxZoom,
+}) {
   'worklet';
   const {top, right, bottom, left} = insets ?? NO_INSETS;
   const frame = {
@@ -40,7 +46,15 @@ export function createLayout({pageSize, viewSize, rotation = 0, insets}) {
     frame.width / rotatedSize.width,
     frame.height / rotatedSize.height,
   );
-  return {pageSize, viewSize, rotation, frame, rotatedSize, fitScale};
+  return {
+    pageSize,
+    viewSize,
+    rotation,
+    frame,
+    rotatedSize,
+    fitScale,
+    maxZoom: maxZoom ?? MAX_ZOOM,
+  };
 }
 
 function rotatePoint({x, y}, rotation) {
@@ -57,7 +71,7 @@ function rotatePoint({x, y}, rotation) {
   }
 }
 
-function getRectBetween(first, second) {
+export function getRectBetween(first, second) {
   'worklet';
   return {
     x: Math.min(first.x, second.x),
@@ -112,9 +126,9 @@ export function convertViewToRegion(layout, viewport, rect) {
   return getRectBetween(first, second);
 }
 
-function clampScale({fitScale}, scale) {
+function clampScale({fitScale, maxZoom}, scale) {
   'worklet';
-  return clamp(scale, fitScale, fitScale * MAX_ZOOM);
+  return clamp(scale, fitScale, fitScale * maxZoom);
 }
 
 function clampOffset(offset, pageLength, frameOffset, frameLength) {
@@ -135,7 +149,7 @@ function clampPosition({frame, rotatedSize}, {scale, x, y}) {
   };
 }
 
-/** Returns the largest viewport, up to MAX_ZOOM, that shows all of `region`. */
+/** Returns the largest viewport, up to the layout's `maxZoom`, that shows all of `region`. */
 export function getRegionViewport(layout, region) {
   'worklet';
   const {frame} = layout;

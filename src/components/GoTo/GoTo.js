@@ -1,10 +1,11 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {TextField} from 'common/TextField/TextField';
 import {resolveGoTo} from 'domain/goToTarget';
 import {NavigationCause} from 'domain/navigationCause';
+import {useChangeEffect} from 'hooks/useChangeEffect';
 import strings from 'localization/strings';
 import {selectExhibits} from 'store/matter/selectors';
 import {selectGoToFocusCount, selectOpenExhibit} from 'store/viewer/selectors';
@@ -26,11 +27,7 @@ export function GoTo({style}) {
     [text, exhibits, openExhibit],
   );
 
-  useEffect(() => {
-    if (focusCount > 0) {
-      inputRef.current.focus();
-    }
-  }, [focusCount]);
+  useChangeEffect(focusCount, () => inputRef.current.focus());
 
   const changeText = newText => {
     setText(newText);

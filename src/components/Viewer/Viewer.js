@@ -1,9 +1,10 @@
 import Files from 'lucide-react-native/icons/files';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {LoadingState} from 'common/LoadingState/LoadingState';
+import {useChangeEffect} from 'hooks/useChangeEffect';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {panelClosed} from 'store/layout/slice';
@@ -29,14 +30,7 @@ function useOverlaidPanelDismissal() {
   const requestCount = useSelector(
     state => selectJumpCount(state) + selectGoToFocusCount(state),
   );
-  const dismissPanel = useEffectEvent(
-    () => isCompact && dispatch(panelClosed()),
-  );
-  useEffect(() => {
-    if (requestCount > 0) {
-      dismissPanel();
-    }
-  }, [requestCount]);
+  useChangeEffect(requestCount, () => isCompact && dispatch(panelClosed()));
 }
 
 function NoPage() {

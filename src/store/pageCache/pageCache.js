@@ -1,5 +1,4 @@
 import {getImageRequests, getSourceKey} from 'domain/pageImage';
-import {createLayout} from 'domain/viewport';
 import {createImageCache, RenderPriority} from './imageCache';
 import {createPromiseCache} from './promiseCache';
 
@@ -34,16 +33,16 @@ export function createPageCache(
   });
 
   /**
-   * Renders ahead the images that PageImage will request for the same arguments, and keeps them
-   * until the returned function is called. A failure is reported when the page is opened.
+   * Renders ahead the images that PageImage will request, and keeps them until the returned function
+   * is called. `getView(pageSize)` returns PageImage's `{layout, region, pixelRatio}`. A failure is
+   * reported when the page is opened.
    */
-  function prefetchPage({source, region = null, pixelRatio, ...layoutOptions}) {
+  function prefetchPage(source, getView) {
     let leases = [];
     let isReleased = false;
     sizes.get(source).then(
       pageSize => {
-        const layout = createLayout({pageSize, ...layoutOptions});
-        const requests = getImageRequests({source, layout, region, pixelRatio});
+        const requests = getImageRequests({source, ...getView(pageSize)});
         leases = Object.values(requests)
           .filter(request => request && !isReleased)
           .map(request =>
