@@ -10,11 +10,14 @@ const options = new Command('npm run dev --')
   .parse()
   .opts();
 
-async function startSeededServer(bundlePath) {
+async function startSeededServer(bundlePaths) {
   console.log('Starting the server…');
   try {
     return await startServer(
-      [`-port=${options.serverPort}`, `-bundle=${bundlePath}`],
+      [
+        `-port=${options.serverPort}`,
+        ...bundlePaths.map(path => `-bundle=${path}`),
+      ],
       console.log,
     );
   } catch (error) {
@@ -27,7 +30,7 @@ async function startSeededServer(bundlePath) {
 
 const demoBundles = await ensureDemoBundles();
 const server = options.server
-  ? await startSeededServer(demoBundles.editable)
+  ? await startSeededServer([demoBundles.editable, demoBundles.encrypted])
   : null;
 console.log('Building the preview…');
 const preview = await startWatchingPreview({

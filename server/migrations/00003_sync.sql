@@ -9,9 +9,13 @@ CREATE TABLE sync_records (
     -- bytea, because text rejects U+0000.
     payload bytea NOT NULL CHECK (NOT deleted OR octet_length(payload) = 0),
     revision bigint NOT NULL,
-    PRIMARY KEY (matter_id, id),
-    UNIQUE (matter_id, revision)
+    PRIMARY KEY (id, matter_id)
 );
+
+-- Each query can use only its own index: the primary key does not start with matter_id, and this
+-- index needs its predicate in the query. Otherwise the planner takes a matter that is missing from
+-- its statistics to be empty, and scans all of its records through whichever index is smaller.
+CREATE UNIQUE INDEX ON sync_records (matter_id, revision) WHERE revision > 0;
 
 -- The value that replaced a future timestamp, so that a retry gets the same one.
 CREATE TABLE clamped_timestamps (

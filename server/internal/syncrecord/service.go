@@ -60,12 +60,13 @@ func (s *Service) MergeVersions(
 	return results, err
 }
 
+// pageQuery repeats "revision > 0", the predicate of the index on revisions.
 const pageQuery = `
 	SELECT page.*, (SELECT email FROM users WHERE id = author_id) AS author_email
 	FROM (
 		SELECT *, sum(octet_length(payload)) OVER (ORDER BY revision) - octet_length(payload) AS preceding_bytes
 		FROM sync_records
-		WHERE matter_id = ? AND revision > ? AND revision <= ?
+		WHERE matter_id = ? AND revision > 0 AND revision > ? AND revision <= ?
 		ORDER BY revision
 		LIMIT ?
 	) AS page
