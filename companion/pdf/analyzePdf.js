@@ -46,9 +46,8 @@ async function analyzePages(bytes, options) {
   const loadingTask = getDocument({
     data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length),
     cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
-    standardFontDataUrl: `${PDFJS_DIRECTORY}/standard_fonts/`,
     isEvalSupported: false,
-    // Nothing is rendered, so no image is decoded.
+    // Nothing is rendered, so no image is decoded and no standard font is loaded.
     maxImageSize: 0,
     verbosity: 0,
   });
