@@ -86,20 +86,44 @@ async function writeMetadata(
   }
 }
 
-async function buildBundle(options, pool, report) {
-  const {
-    directory,
-    outputPath,
-    indexPath,
-    dateOrder,
-    getPassphrase,
-    onProgress,
-  } = options;
-  if (path.extname(outputPath) !== '.adduce') {
-    throw new InputError(
-      `The bundle's name must end in ".adduce", unlike "${outputPath}".`,
-    );
-  }
+/** Returns the matter with its new prefixes and briefs, and the manifest of its next revision. */
+function assembleRevision({previousMatter, documents, cache}, report) {
+  const exhibits = documents.filter(({label}) => label);
+  const briefDocuments = documents.filter(({label}) => !label);
+  const matter = {
+    ...previousMatter,
+    parties: assignPrefixes(
+      previousMatter.parties,
+      exhibits.map(({label}) => parseLabel(label).prefix),
+      report,
+    ),
+    briefs: assignBriefIds(
+      previousMatter,
+      briefDocuments.map(({file, analysis}) => ({
+        file: file.relativePath,
+        sha256: analysis.sha256,
+      })),
+    ),
+  };
+  const briefs = briefDocuments.map((brief, index) => ({
+    ...brief,
+    id: matter.briefs[index].id,
+  }));
+  const links = linkBriefs(
+    {
+      matterId: matter.id,
+      briefs,
+      exhibits,
+      prefixes: getPrefixes(matter),
+      readLayout: ({analysis}) => cache.readLayout(analysis),
+    },
+    report,
+  );
+  return {matter, manifest: createManifest({matter, exhibits, briefs, links})};
+}
+
+async function readRevision(options, pool, report) {
+  const {directory, indexPath, dateOrder, getPassphrase, onProgress} = options;
   const files = listFiles(directory, report);
   const matter = applyMatterOptions(await readMatterFile(directory), options);
   const passphrase = matter.encrypted ? await getPassphrase() : undefined;
@@ -124,46 +148,27 @@ async function buildBundle(options, pool, report) {
     },
     report,
   );
-  const exhibits = documents.filter(({label}) => label);
-  const briefDocuments = documents.filter(({label}) => !label);
-  const exhibitPrefixes = exhibits.map(({label}) => parseLabel(label).prefix);
-  matter.parties = assignPrefixes(matter.parties, exhibitPrefixes, report);
-  matter.briefs = assignBriefIds(
-    matter,
-    briefDocuments.map(({file, analysis}) => ({
-      file: file.relativePath,
-      sha256: analysis.sha256,
-    })),
-  );
-  const briefs = briefDocuments.map((brief, index) => ({
-    ...brief,
-    id: matter.briefs[index].id,
-  }));
-  const links = linkBriefs(
-    {
-      matterId: matter.id,
-      briefs,
-      exhibits,
-      prefixes: getPrefixes(matter),
-      readLayout: ({analysis}) => cache.readLayout(analysis),
-    },
-    report,
-  );
-  if (report.errors.length > 0) {
-    return;
-  }
-
-  // The matter's id and key are saved first, so that no bundle exists whose successor lacks them.
-  await writeMatterFile(directory, matter);
-  const manifest = await writeBundle({
-    outputPath,
+  return {
+    ...assembleRevision({previousMatter: matter, documents, cache}, report),
     passphrase,
-    manifest: createManifest({matter, exhibits, briefs, links}),
     documents: documents.map(({file, analysis}) => ({
       ...analysis,
       pdf: file.path,
       text: cache.getPath(analysis.textSha256),
     })),
+  };
+}
+
+async function writeRevision(
+  {matter, ...bundle},
+  {directory, outputPath, onProgress},
+  report,
+) {
+  // The matter's id and key are saved first, so that no bundle exists whose successor lacks them.
+  await writeMatterFile(directory, matter);
+  const manifest = await writeBundle({
+    ...bundle,
+    outputPath,
     onProgress: fraction => onProgress?.('writing', fraction),
   });
   await writeMatterFile(directory, {
@@ -176,6 +181,22 @@ async function buildBundle(options, pool, report) {
     report.notices.push(
       'This is a new matter. Keep matter.json in the folder: it makes the next bundle an update of this one.',
     );
+  }
+}
+
+async function buildBundle(options, pool, report) {
+  if (path.extname(options.outputPath) !== '.adduce') {
+    throw new InputError(
+      `The bundle's name must end in ".adduce", unlike "${options.outputPath}".`,
+    );
+  }
+  const revision = await readRevision(options, pool, report);
+  if (report.errors.length === 0) {
+    // The threads end, and release their memory, while the bundle is written.
+    await Promise.all([
+      pool.destroy(),
+      writeRevision(revision, options, report),
+    ]);
   }
 }
 

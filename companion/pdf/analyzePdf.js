@@ -2,10 +2,16 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
-import {getDocument, OPS} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {needsOcr} from '../../src/domain/pageText.js';
 import {hashBytes} from '../hash.js';
 import {getPageLinks, getPageText, getPageWords} from './pageContent.js';
+
+// pdf.js's legacy build replaces this thread's Array.prototype.push, for the sake of an error
+// on frozen arrays, with a polyfill that slows text extraction by a fifth.
+const nativePush = Object.getOwnPropertyDescriptor(Array.prototype, 'push');
+const {getDocument, OPS} = await import('pdfjs-dist/legacy/build/pdf.min.mjs');
+await import('pdfjs-dist/legacy/build/pdf.worker.min.mjs');
+Reflect.defineProperty(Array.prototype, 'push', nativePush);
 
 const PDFJS_DIRECTORY = path
   .dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'))
