@@ -6,6 +6,22 @@ import {
   MAX_REFERENCE_LENGTH,
 } from './pageReference.js';
 
+const ALIAS_SEPARATOR_PATTERN = /^\s{0,4}\/\s{0,4}$/;
+
+/** "C-36 / R-12, p. 5" is one document under both parties' labels, so the page is that of both. */
+function shareAliasPages(text, citations) {
+  return citations.map((citation, index) => {
+    const next = citations[index + 1];
+    const isAlias =
+      citation.page === null &&
+      next &&
+      ALIAS_SEPARATOR_PATTERN.test(
+        text.slice(citation.endIndex, next.startIndex),
+      );
+    return {...citation, page: (isAlias ? next.page : citation.page) ?? 1};
+  });
+}
+
 /**
  * Finds the exhibit citations in `text`, in text order and in linear time.
  *
@@ -43,11 +59,11 @@ export function findCitations(text, {prefixes, labels}) {
     if (isCitation) {
       citations.push({
         label,
-        page: reference?.page ?? findPageBefore(textBefore) ?? 1,
+        page: reference?.page ?? findPageBefore(textBefore),
         startIndex,
         endIndex: adjacent ? consumedIndex : endIndex,
       });
     }
   });
-  return citations;
+  return shareAliasPages(text, citations);
 }

@@ -1,4 +1,5 @@
 import {findCitations} from './findCitations.js';
+import footnoteForms from './fixtures/footnoteForms.json';
 import furtherForms from './fixtures/furtherForms.json';
 import submissionForms from './fixtures/submissionForms.json';
 
@@ -15,10 +16,11 @@ function findCitedText(text) {
   );
 }
 
-// Both sets are invented sentences, model-labelled.
+// All sets are invented sentences, model-labelled.
 describe.each([
   ['forms of real submissions', submissionForms],
   ['further forms', furtherForms],
+  ['footnote forms', footnoteForms],
 ])('%s', (_, sentences) => {
   const labels = new Set(
     sentences.flatMap(({expected}) => expected.map(({label}) => label)),

@@ -14,6 +14,7 @@ const PAGE_NUMBER =
 const RANGE_END = `(?:${SPACE}${DASH}${SPACE}\\d{1,5})?`;
 const FURTHER_PAGES = `(?:${SPACE}(?:${DASH}|,|and|to|&)${SPACE}\\d{1,5}){0,4}`;
 const EXPLICIT_PAGE = `(?:at\\s{1,4})?${PAGE_KEYWORD}${SPACE}${PAGE_NUMBER}${RANGE_END}`;
+const PARAGRAPH = `,${SPACE}(?:¶{1,2}|§{1,2}|paras?\\.?)${SPACE}\\d{1,5}${RANGE_END}`;
 const REPORTING_VERB = createAlternation(`
   shows states says records confirms provides reads notes explains is was
 `);
@@ -27,6 +28,7 @@ const ADJACENT_PAGE_PATTERN = compilePattern(
 const PDF_PAGE_PATTERN = compilePattern(
   `^${SPACE}[,(\\[]${SPACE}pdf${SPACE}${EXPLICIT_PAGE}`,
 );
+const PINPOINT_PATTERN = compilePattern(`^,?${SPACE}(?=at\\s)${PAGE}`);
 const DESCRIBED_PAGE_PATTERN = compilePattern(
   `(?:[,(]|\\)|\\s(?=at\\s|pp?\\.))${SPACE}${PAGE}`,
 );
@@ -42,7 +44,7 @@ const OTHER_OWNER_PATTERN = compilePattern(
 );
 const PAGE_BEFORE_PATTERN = compilePattern(
   `(?:(?:^|[\\s(])${PAGE_KEYWORD}|,${SPACE}at)${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}`,
-  `(?:(\\s{1,4}of\\s{1,4})|,?${SPACE}[(\\[]|,${SPACE})$`,
+  `(?:${PARAGRAPH})?(?:(\\s{1,4}of\\s{1,4})|,?${SPACE}[(\\[]|,${SPACE})$`,
 );
 
 /** Documents of the proceedings, whose page numbers are not the exhibit's. */
@@ -64,6 +66,7 @@ const ABBREVIATION_PATTERN = compilePattern(
   `\\b(?:[a-z]|${createAlternation(`
     mr mrs ms dr prof capt messrs no nos vs art arts para paras vol ed cl sec ch
     co inc ltd corp rev st tr jan feb mar apr jun jul aug sep sept oct nov dec
+    arb int intl rep ser supp doc yb comp disp econ env transnat
   `)})\\.`,
 );
 // A semicolon, a full stop, a blank line, or a line that starts a footnote.
@@ -100,9 +103,13 @@ function createReference(match, textAfter) {
   if (OTHER_OWNER_PATTERN.test(remainder)) {
     return null;
   }
-  // Links open PDF pages, so "p. 2 (PDF p. 12)" means page 12.
-  const digits = PDF_PAGE_PATTERN.exec(remainder)?.[1] ?? match[1] ?? match[2];
-  return {page: parsePageNumber(digits), endOffset};
+  // Links open PDF pages, so "p. 2 (PDF p. 12)" means page 12. In "p. 15, at p. 94" the
+  // first number is where a law report starts.
+  const [, explicitDigits, bareDigits] =
+    PDF_PAGE_PATTERN.exec(remainder) ??
+    PINPOINT_PATTERN.exec(remainder) ??
+    match;
+  return {page: parsePageNumber(explicitDigits ?? bareDigits), endOffset};
 }
 
 /**
