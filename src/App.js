@@ -7,7 +7,7 @@ import {OverlayHost} from 'common/Overlay/OverlayHost';
 import {WindowLayoutProvider} from 'common/WindowLayout/WindowLayoutProvider';
 import {AccountDialogs} from 'components/Account/AccountDialogs';
 import {AppStatusBar} from 'components/AppStatusBar/AppStatusBar';
-import {ImportDialog} from 'components/Import/ImportDialog';
+import {ImportDialogs} from 'components/Import/ImportDialogs';
 import {LicenceCheck} from 'components/Licence/LicenceCheck';
 import {LicenceDialogs} from 'components/Licence/LicenceDialogs';
 import {LockGate} from 'components/Lock/LockGate';
@@ -30,7 +30,7 @@ export function App({services, store}) {
                 <LockGate>
                   <OverlayHost>
                     <AppNavigator />
-                    <ImportDialog />
+                    <ImportDialogs />
                     <DeleteMatterDialog />
                     <LicenceDialogs />
                     <AccountDialogs />

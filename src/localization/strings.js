@@ -5,6 +5,7 @@ import common from './en/common';
 import licence from './en/licence';
 import lock from './en/lock';
 import markup from './en/markup';
+import lateDocuments from './en/lateDocuments';
 import matter from './en/matter';
 import matters from './en/matters';
 import settings from './en/settings';
@@ -18,6 +19,7 @@ export default {
   licence,
   lock,
   markup,
+  lateDocuments,
   matter,
   matters,
   settings,

@@ -4,13 +4,20 @@ import strings from 'localization/strings';
 import {ErrorCode} from 'services/errorCodes';
 import {toastShown} from './toast/slice';
 
-/** Tells the user that `error` stopped an operation. `message` is a sentence that names the operation. */
-export function* showFailure(message, error) {
+/** Returns `message`, a sentence that names a failed operation, with advice that fits `error`. */
+export function getFailureMessage(message, error) {
   const advice =
     error.code === ErrorCode.DISK_FULL
       ? strings.common.diskFull
       : strings.common.retryAdvice;
-  yield put(toastShown({tone: 'error', message: `${message} ${advice}`}));
+  return `${message} ${advice}`;
+}
+
+/** Tells the user that `error` stopped the operation that `message` names. */
+export function* showFailure(message, error) {
+  yield put(
+    toastShown({tone: 'error', message: getFailureMessage(message, error)}),
+  );
 }
 
 /** Wraps `saga` so that an error is shown to the user and does not end its watcher. */

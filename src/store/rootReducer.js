@@ -3,6 +3,8 @@ import account from './account/slice';
 import bundleImport from './bundleImport/slice';
 import device from './device/slice';
 import display from './display/slice';
+import incomingBundle from './incomingBundle/slice';
+import lateDocuments from './lateDocuments/slice';
 import layout from './layout/slice';
 import licence from './licence/slice';
 import lock from './lock/slice';
@@ -21,6 +23,7 @@ const appReducers = {
   account,
   device,
   display,
+  incomingBundle,
   stylus,
   toast,
   workspace,
@@ -31,6 +34,7 @@ const workspaceReducers = {
   bundleImport,
   licence,
   lock,
+  lateDocuments,
   matters,
   pendingWrites,
 };

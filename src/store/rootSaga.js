@@ -5,6 +5,8 @@ import {deviceSaga} from './device/saga';
 import {licenceSaga} from './licence/saga';
 import {appSwitcherOverlaySaga, lockSaga} from './lock/saga';
 import {markupSaga} from './markup/saga';
+import {incomingBundleSaga, openedFilesSaga} from './incomingBundle/saga';
+import {lateDocumentsSaga} from './lateDocuments/saga';
 import {matterSaga} from './matter/saga';
 import {mattersSaga} from './matters/saga';
 import {pageCacheSaga} from './pageCache/saga';
@@ -25,6 +27,8 @@ const workspaceSagas = [
   lockSaga,
   mattersSaga,
   bundleImportSaga,
+  incomingBundleSaga,
+  lateDocumentsSaga,
   matterSaga,
   viewerSaga,
   lastMatterSaga,
@@ -37,6 +41,7 @@ export function* rootSaga() {
   yield all([
     call(watchWorkspace, workspaceSagas),
     call(deviceSaga),
+    call(openedFilesSaga),
     call(pageCacheSaga),
     call(stylusSaga),
     call(appSwitcherOverlaySaga),

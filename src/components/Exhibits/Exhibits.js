@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {TextField} from 'common/TextField/TextField';
+import {AddDocumentsButton} from 'components/AddDocuments/AddDocumentsButton';
 import {Panel} from 'components/Panel/Panel';
 import {
   filterExhibits,
@@ -84,6 +85,7 @@ export function Exhibits() {
 
   return (
     <Panel
+      action={<AddDocumentsButton />}
       controls={
         <>
           <TextField

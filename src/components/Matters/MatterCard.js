@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import Tablet from 'lucide-react-native/icons/tablet';
 import Trash from 'lucide-react-native/icons/trash';
 import {View} from 'react-native';
@@ -10,6 +11,7 @@ import {Touchable} from 'common/Touchable/Touchable';
 import {LockButton} from 'components/Lock/LockButton';
 import {formatRecentDate} from 'localization/format';
 import strings from 'localization/strings';
+import {documentsAddRequested} from 'store/lateDocuments/slice';
 import {matterOpenRequested} from 'store/matter/slice';
 import {matterDeleteRequested} from 'store/matters/slice';
 import {colors} from 'theme/colors';
@@ -24,6 +26,11 @@ function CardControls({matter}) {
       <MenuButton
         color={colors.secondaryText}
         items={[
+          matter.source !== 'sample' && {
+            icon: FilePlus,
+            label: strings.lateDocuments.add,
+            onPress: () => dispatch(documentsAddRequested(matter.id)),
+          },
           {
             icon: Trash,
             label: strings.matters.delete,

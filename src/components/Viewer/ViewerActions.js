@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from 'common/IconButton/IconButton';
 import {MenuButton} from 'common/Menu/MenuButton';
+import {useRemoveDocumentAction} from 'components/AddDocuments/useRemoveDocumentAction';
 import strings from 'localization/strings';
 import {selectRegion} from 'store/viewer/selectors';
 import {regionChanged, rotationRequested} from 'store/viewer/slice';
@@ -30,7 +31,7 @@ function usePageActions() {
 export function ViewerActions({isCollapsed}) {
   // Buttons where there is room: note, copy citation, add stop, share.
   const buttonActions = [].filter(Boolean);
-  const menuActions = [...usePageActions()];
+  const menuActions = [...usePageActions(), useRemoveDocumentAction()];
   return (
     <View style={styles.actions}>
       {!isCollapsed &&

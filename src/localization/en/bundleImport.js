@@ -5,11 +5,6 @@ const COPY_ADVICE = 'Ask for a new copy of the bundle.';
 const MAX_LISTED_NAMES = 30;
 
 const describeUnreadable = message => ({title: UNREADABLE_TITLE, message});
-const describeStorage = message => ({
-  title: 'Not enough storage',
-  message: `${message} Free some space and try again.`,
-  canRetry: true,
-});
 const describeExcess = message => ({
   title: 'This bundle is too large',
   message: `${message} Ask for it to be split into several matters.`,
@@ -20,7 +15,6 @@ export default {
   importing: 'Importing a bundle',
   newMatter: 'New matter',
   update: 'Update to a matter on this tablet',
-  downloadName: 'Downloaded bundle',
   revision: revision => `revision ${revision}`,
   steps: {
     read: {active: 'Reading the file', done: 'File read'},
@@ -145,10 +139,12 @@ export default {
       describeExcess(
         `${entryName ? `Its ${entryName}` : 'It'} is ${formatByteSize(byteCount)}; the limit is ${formatByteSize(limit)}.`,
       ),
-    INSUFFICIENT_STORAGE: ({requiredBytes, freeBytes}) =>
-      describeStorage(
-        `The import needs ${formatByteSize(requiredBytes)} while it runs, and ${formatByteSize(freeBytes)} is free.`,
-      ),
-    DISK_FULL: () => describeStorage('This tablet ran out of storage.'),
+    DISK_FULL: ({requiredBytes, freeBytes}) => ({
+      title: 'Not enough storage',
+      message: requiredBytes
+        ? `The import needs ${formatByteSize(requiredBytes)} while it runs, and ${formatByteSize(freeBytes)} is free. Free some space and try again.`
+        : 'This tablet ran out of storage. Free some space and try again.',
+      canRetry: true,
+    }),
   },
 };

@@ -15,7 +15,11 @@ import strings from 'localization/strings';
 import {ErrorCode} from 'services/errorCodes';
 import {callRepository, withFailureToast} from 'store/effects';
 import {matterOpenRequested} from 'store/matter/slice';
-import {getStorageContext, refreshChangedMatter} from 'store/matters/saga';
+import {
+  authorizeChange,
+  getStorageContext,
+  refreshChangedMatter,
+} from 'store/matters/saga';
 import {callAsyncOperation} from 'store/sagaBridge';
 import {describeFailure} from './describeFailure';
 import {importBundle} from './pipeline/importBundle';
@@ -58,7 +62,7 @@ function createCallbacks({signal, runEffect, dispatch}) {
       null,
     confirmSameRevision: () =>
       ask(confirmationRequested(), sameRevisionConfirmed),
-    authenticate: () => false,
+    authenticate: matter => runEffect(call(authorizeChange, matter)),
   };
 }
 

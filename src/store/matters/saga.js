@@ -39,6 +39,11 @@ export function* getStorageContext() {
   });
 }
 
+/** Returns whether the user may update, add to or delete `matter`. */
+export function* authorizeChange(matter) {
+  return !matter.locked;
+}
+
 function* loadMatters() {
   try {
     yield put(mattersLoaded(yield call(callRepository, listMatters)));
@@ -57,7 +62,7 @@ export function* refreshChangedMatter(matterId) {
 
 function* confirmAndDeleteMatter({payload: matterId}) {
   const matter = yield call(callRepository, findMatter, matterId);
-  if (!matter) {
+  if (!matter || !(yield call(authorizeChange, matter))) {
     return;
   }
   const localWork = yield call(callRepository, countLocalWork, matterId);

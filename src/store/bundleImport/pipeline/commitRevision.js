@@ -16,7 +16,8 @@ import {buildSampleSeedInserts} from 'database/sampleSeedRepository';
 import {mergeParties} from 'domain/partyMerge';
 import {findUnlistedDocuments} from 'domain/revision';
 import {getSyncKeyName} from 'domain/secretNames';
-import {throwIfCancelled} from './errors';
+import {throwIfAborted} from 'services/abortSignal';
+import {getDocumentSizes} from 'store/matters/storage';
 import {createExhibitRow, sumDocumentSizes} from './storeDocuments';
 
 // The MatterState value `{manifestSha256, parties}` of the bundle that was imported last.
@@ -61,7 +62,7 @@ async function buildPartyMerge(job, bundle, stored) {
 /** Makes the staged revision visible, in one transaction. */
 export async function commitRevision(
   job,
-  {request, bundle, stored, ocrStates, sizesByPath},
+  {request, bundle, stored, ocrStates},
 ) {
   const {services, workspace} = job;
   const {syncKey, ...matter} = bundle.manifest.matter;
@@ -79,7 +80,7 @@ export async function commitRevision(
       encrypted: Boolean(syncKey || stored?.matter.encrypted),
       sizeBytes: sumDocumentSizes(
         [...rows, ...storedExhibits.filter(row => row.isAddedOnTablet)],
-        sizesByPath,
+        await getDocumentSizes(job, matter.id),
       ),
       updatedAt: Date.now(),
     }),
@@ -100,7 +101,7 @@ export async function commitRevision(
       : []),
   ];
 
-  throwIfCancelled(job.signal?.aborted);
+  throwIfAborted(job.signal);
   if (syncKey) {
     await services.keychain.setSecret(
       getSyncKeyName(workspace.id, matter.id),

@@ -1,6 +1,6 @@
 /** Decrypts the age v1 format (https://c2sp.org/age) with a passphrase, a block at a time. */
 import {ErrorCode} from 'services/errorCodes';
-import {ImportError, ImportErrorCode, throwIfCancelled} from './errors';
+import {ImportError, ImportErrorCode, throwIfDeclined} from './errors';
 import {startStep} from './progress';
 
 const VERSION_LINE = 'age-encryption.org/v1\n';
@@ -80,7 +80,7 @@ async function requestFileKey({services: {crypto}, requestPassphrase}, header) {
   let fileKey = null;
   for (let isRetry = false; !fileKey; isRetry = true) {
     const passphrase = await requestPassphrase({isRetry});
-    throwIfCancelled(passphrase === null);
+    throwIfDeclined(passphrase);
     const key = await crypto.scrypt(encodeText(passphrase), salt, options);
     fileKey = tryDecrypt(crypto, key, nonce, header.wrappedKey);
   }

@@ -3,9 +3,9 @@ import {ErrorCode, ServiceError} from 'services/errorCodes';
 /** Why a bundle is refused. Each code has a message in `strings.bundleImport.failures`. */
 export const ImportErrorCode = Object.freeze({
   DAMAGED_ENCRYPTION: 'DAMAGED_ENCRYPTION',
+  DISK_FULL: ErrorCode.DISK_FULL,
   EMPTY_FILE: 'EMPTY_FILE',
   HASH_MISMATCH: 'HASH_MISMATCH',
-  INSUFFICIENT_STORAGE: 'INSUFFICIENT_STORAGE',
   INVALID_JSON: 'INVALID_JSON',
   MISSING_ENTRY: 'MISSING_ENTRY',
   NOT_A_BUNDLE: 'NOT_A_BUNDLE',
@@ -25,8 +25,9 @@ export class ImportError extends Error {
   }
 }
 
-export function throwIfCancelled(isCancelled) {
-  if (isCancelled) {
+/** Cancels the import if the user's `answer` to a question is null or false. */
+export function throwIfDeclined(answer) {
+  if (!answer) {
     throw new ServiceError(ErrorCode.CANCELLED, 'The import was cancelled');
   }
 }

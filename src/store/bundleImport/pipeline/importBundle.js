@@ -12,7 +12,7 @@ import {
   getSourceColumns,
   readStoredMatter,
 } from './commitRevision';
-import {ImportError, ImportErrorCode, throwIfCancelled} from './errors';
+import {ImportError, ImportErrorCode, throwIfDeclined} from './errors';
 import {getEntryPath, openBundle, readJsonEntry} from './openBundle';
 import {stagePageText} from './stagePageText';
 import {storeDocumentFiles} from './storeDocuments';
@@ -42,24 +42,14 @@ async function checkRevisionOrder(job, {revision, title}, storedRevision) {
     });
   }
   if (revision === storedRevision) {
-    throwIfCancelled(!(await job.confirmSameRevision()));
+    throwIfDeclined(await job.confirmSameRevision());
   }
 }
 
-/** A document whose PDF is unchanged keeps its rows, and with them its recognised text. */
-function stageChangedText(job, documents, storedExhibits = []) {
-  const storedHashes = new Map(
-    storedExhibits.map(row => [row.id, row.documentSha256]),
-  );
-  return stagePageText(
-    job,
-    documents.filter(({id, sha256}) => storedHashes.get(id) !== sha256),
-    async ({sha256, pageCount}) => {
-      const textFile = await readJsonEntry(job, getTextEntryName(sha256));
-      const {pages} = parseTextFile(textFile, pageCount);
-      return page => pages[page - 1];
-    },
-  );
+async function openTextEntry(job, {sha256, pageCount}) {
+  const textFile = await readJsonEntry(job, getTextEntryName(sha256));
+  const {pages} = parseTextFile(textFile, pageCount);
+  return page => pages[page - 1];
 }
 
 async function runImport(job, request) {
@@ -71,7 +61,7 @@ async function runImport(job, request) {
   }
   const stored = await readStoredMatter(database, matter.id);
   if (stored?.matter.locked) {
-    throwIfCancelled(!(await job.authenticate(stored.matter)));
+    throwIfDeclined(await job.authenticate(stored.matter));
   }
   const summary = summarizeBundle(bundle, stored);
   job.onSummary?.(summary);
@@ -88,14 +78,15 @@ async function runImport(job, request) {
 
   await unpackBundle(job, bundle);
   const {documents} = bundle;
-  const ocrStates = await stageChangedText(job, documents, stored?.exhibits);
-  const sizesByPath = await storeDocumentFiles(
+  const ocrStates = await stagePageText(
     job,
-    matter.id,
-    documents,
-    ({sha256}) => getEntryPath(job, getDocumentEntryName(sha256)),
+    {documents, storedExhibits: stored?.exhibits ?? []},
+    document => openTextEntry(job, document),
   );
-  await commitRevision(job, {request, bundle, stored, ocrStates, sizesByPath});
+  await storeDocumentFiles(job, matter.id, documents, ({sha256}) =>
+    getEntryPath(job, getDocumentEntryName(sha256)),
+  );
+  await commitRevision(job, {request, bundle, stored, ocrStates});
   return {...summary, outcome: stored ? 'updated' : 'imported'};
 }
 

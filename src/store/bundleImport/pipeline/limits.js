@@ -7,7 +7,7 @@ export async function assertFreeSpace(fileSystem, byteCount) {
   const requiredBytes = byteCount + RESERVED_BYTES;
   const freeBytes = await fileSystem.getFreeSpace();
   if (freeBytes < requiredBytes) {
-    throw new ImportError(ImportErrorCode.INSUFFICIENT_STORAGE, {
+    throw new ImportError(ImportErrorCode.DISK_FULL, {
       requiredBytes,
       freeBytes,
     });

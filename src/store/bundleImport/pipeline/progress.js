@@ -1,4 +1,4 @@
-import {throwIfCancelled} from './errors';
+import {throwIfAborted} from 'services/abortSignal';
 
 /**
  * Starts `step` and returns `reportProgress(completed)`, which calls `job.onProgress` once for each
@@ -7,7 +7,7 @@ import {throwIfCancelled} from './errors';
 export function startStep({onProgress, signal}, step, total) {
   let lastPercentage = null;
   function reportProgress(completed) {
-    throwIfCancelled(signal?.aborted);
+    throwIfAborted(signal);
     const percentage = total > 0 ? Math.floor((100 * completed) / total) : 0;
     if (percentage !== lastPercentage) {
       lastPercentage = percentage;

@@ -7,13 +7,24 @@ const MAX_BATCH_TEXT_LENGTH = 1_000_000;
 const MAX_BATCH_PAGE_COUNT = 1_000;
 
 /**
- * Writes the text of `documents` as staged rows, which `buildDocumentWrites` publishes.
+ * Writes the text of `documents` as staged rows, which `buildDocumentWrites` publishes. A
+ * document that `storedExhibits` has with the same PDF is skipped, and so keeps its recognised text.
  * @param {Function} openText `document` → a function that returns `{text, needsOcr}` for a page
  *   number. Either may return a promise.
- * @returns {Promise<Map<string, 'pending'|'done'>>} The `ocrState` by document id.
+ * @returns {Promise<Map<string, 'pending'|'done'>>} The `ocrState` of each written document, by id.
  */
-export async function stagePageText(job, documents, openText) {
-  const reportProgress = startStep(job, 'index', countPages(documents));
+export async function stagePageText(
+  job,
+  {documents, storedExhibits},
+  openText,
+) {
+  const storedHashes = new Map(
+    storedExhibits.map(row => [row.id, row.documentSha256]),
+  );
+  const changedDocuments = documents.filter(
+    ({id, sha256}) => storedHashes.get(id) !== sha256,
+  );
+  const reportProgress = startStep(job, 'index', countPages(changedDocuments));
   const ocrStates = new Map();
   let batch = [];
   let batchTextLength = 0;
@@ -27,7 +38,7 @@ export async function stagePageText(job, documents, openText) {
     batchTextLength = 0;
   }
 
-  for (const document of documents) {
+  for (const document of changedDocuments) {
     const {id: exhibitId, sha256: documentSha256} = document;
     const readPage = await openText(document);
     ocrStates.set(exhibitId, 'done');

@@ -1,15 +1,14 @@
 import {parseLabel} from 'domain/label';
+import {throwIfAborted} from 'services/abortSignal';
 import {
   getDocumentPath,
   getDocumentSizes,
   getMatterDirectory,
 } from 'store/matters/storage';
-import {throwIfCancelled} from './errors';
 
 /**
  * Moves the PDF of each of `documents` from `getStagedPath(document)` into the matter's directory,
  * unless the same content is already there. No row refers to a new file until the commit.
- * @returns {Promise<Map<string, number>>} The size of every file of the matter, by `filePath`.
  */
 export async function storeDocumentFiles(
   job,
@@ -22,17 +21,16 @@ export async function storeDocumentFiles(
   await fileSystem.makeDirectory(getMatterDirectory(job.workspace, matterId));
   const storedPaths = new Set((await getDocumentSizes(job, matterId)).keys());
   for (const document of documents) {
-    throwIfCancelled(job.signal?.aborted);
+    throwIfAborted(job.signal);
     const filePath = getDocumentPath(matterId, document.sha256);
     if (!storedPaths.has(filePath)) {
       await fileSystem.move(
-        getStagedPath(document),
+        await getStagedPath(document),
         `${job.workspace.directory}/${filePath}`,
       );
       storedPaths.add(filePath);
     }
   }
-  return getDocumentSizes(job, matterId);
 }
 
 /** Returns the total size of the distinct files of the Exhibit `rows`. */

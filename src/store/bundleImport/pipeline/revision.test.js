@@ -1,0 +1,273 @@
+import {listParties} from 'database/partyRepository';
+import {createTestWorkspace} from '../../../../dev/testing/createTestWorkspace';
+import {
+  BRIEF_ID,
+  getTestExhibitId,
+  MATTER_ID,
+  PARTIES,
+  writeTestBundle,
+} from '../../../../dev/testing/testBundles';
+import {describeFailure} from '../describeFailure';
+
+// Against the first revision: C-1 is unchanged, C-2 replaced, C-3 new and R-1 withdrawn.
+const SECOND_EXHIBITS = {
+  'C-1': ['contract', ''],
+  'C-2': ['corrected letter', 'annex'],
+  'C-3': ['invoice'],
+};
+
+let tablet;
+beforeEach(async () => {
+  tablet = await createTestWorkspace();
+  await tablet.importFile(await writeTestBundle());
+});
+
+async function importRevision(options, callbacks) {
+  const path = await writeTestBundle({
+    revision: 2,
+    exhibits: SECOND_EXHIBITS,
+    ...options,
+  });
+  return tablet.importFile(path, callbacks);
+}
+
+const executeSql = (sql, ...params) =>
+  tablet.database.executeBatch([[sql, params]]);
+const readTable = async name => (await tablet.readState()).rows[name];
+const hasFile = async ({filePath}) =>
+  filePath in (await tablet.readState()).files;
+
+describe('a new revision', () => {
+  test('names what is new, replaced and withdrawn', async () => {
+    expect((await importRevision()).changes).toEqual({
+      added: ['C-3'],
+      replaced: ['C-2'],
+      withdrawn: ['R-1'],
+      retitled: [],
+    });
+  });
+
+  test('keeps notes, markings, stops and clock runs', async () => {
+    const [claimant] = await listParties(tablet.database, MATTER_ID);
+    await tablet.addClockRun(claimant.id);
+    for (const label of ['C-1', 'C-2', 'R-1']) {
+      await tablet.addNote(label);
+      await tablet.addMarking(label);
+      await tablet.addStop(label);
+    }
+    const {Markup, ExhibitNote, HearingStop, ClockRun, Party} = (
+      await tablet.readState()
+    ).rows;
+
+    await importRevision();
+
+    expect((await tablet.readState()).rows).toMatchObject({
+      Markup,
+      ExhibitNote,
+      HearingStop,
+      ClockRun,
+      Party,
+    });
+  });
+
+  test('keeps the recognised text of an unchanged document', async () => {
+    await executeSql(
+      "UPDATE PageText SET text = 'recognised', source = 'ocr' WHERE needsOcr",
+    );
+    await executeSql("UPDATE Exhibit SET ocrState = 'done'");
+
+    await importRevision();
+
+    expect(await tablet.listPageTexts('C-1')).toEqual([
+      'contract',
+      'recognised',
+    ]);
+    expect((await tablet.findExhibit('C-1')).ocrState).toBe('done');
+  });
+
+  test('keeps links recognised on the tablet only in unchanged documents', async () => {
+    for (const label of ['C-1', 'C-2', 'R-1']) {
+      await executeSql(
+        `INSERT INTO CitationLink (matterId, sourceDocId, page, rect, label, exhibitId, targetPage, isRecognisedOnTablet)
+         VALUES (?, ?, 1, '[]', 'C-9', 'id', 1, 1)`,
+        MATTER_ID,
+        getTestExhibitId(label),
+      );
+    }
+
+    await importRevision({citedLabels: ['C-3']});
+
+    expect(await readTable('CitationLink')).toMatchObject([
+      {sourceDocId: getTestExhibitId('C-1'), label: 'C-9'},
+      {sourceDocId: BRIEF_ID, label: 'C-3'},
+    ]);
+  });
+
+  test("keeps the user's edit of a party", async () => {
+    await executeSql(
+      'UPDATE Party SET allottedSeconds = 60 WHERE position = 0',
+    );
+
+    await importRevision({
+      parties: PARTIES.map(party => ({...party, allottedSeconds: 7200})),
+    });
+
+    expect(await listParties(tablet.database, MATTER_ID)).toMatchObject([
+      {allottedSeconds: 60},
+      {allottedSeconds: 7200},
+    ]);
+  });
+
+  test('keeps a party that it no longer lists if the party has used time', async () => {
+    const [, respondent] = await listParties(tablet.database, MATTER_ID);
+    await tablet.addClockRun(respondent.id);
+
+    await importRevision({parties: []});
+
+    expect(await listParties(tablet.database, MATTER_ID)).toEqual([respondent]);
+  });
+
+  test('of a locked matter shows nothing and stops if authentication fails', async () => {
+    await executeSql('UPDATE Matter SET locked = 1');
+    const onSummary = jest.fn();
+
+    await expect(
+      importRevision({}, {authenticate: () => false, onSummary}),
+    ).rejects.toMatchObject({code: 'CANCELLED'});
+    expect(onSummary).not.toHaveBeenCalled();
+  });
+
+  test('of a locked matter leaves it locked', async () => {
+    await executeSql('UPDATE Matter SET locked = 1');
+
+    await importRevision({}, {authenticate: () => true});
+
+    expect(await readTable('Matter')).toMatchObject([{revision: 2, locked: 1}]);
+  });
+});
+
+describe('a replaced document', () => {
+  test('has the new text only', async () => {
+    await importRevision();
+
+    expect(await tablet.listPageTexts('C-2')).toEqual(SECOND_EXHIBITS['C-2']);
+  });
+
+  test.each(['addMarking', 'addStop'])(
+    'is kept as an earlier version after %s',
+    async addWork => {
+      const earlier = await tablet.findExhibit('C-2');
+      await tablet[addWork]('C-2');
+
+      await importRevision();
+
+      expect(await readTable('EarlierVersion')).toMatchObject([
+        {documentSha256: earlier.documentSha256, pageCount: 1},
+      ]);
+      expect(await hasFile(earlier)).toBe(true);
+    },
+  );
+
+  test('is kept for a marking that is saved during the import', async () => {
+    await importRevision(
+      {},
+      {onProgress: ({step}) => step === 'verify' && tablet.addMarking('C-2')},
+    );
+
+    expect(await readTable('EarlierVersion')).toHaveLength(1);
+  });
+
+  test('is removed if its only marking was erased', async () => {
+    const earlier = await tablet.findExhibit('C-2');
+    await tablet.addMarking('C-2', {deleted: 1});
+
+    await importRevision();
+
+    expect(await readTable('EarlierVersion')).toEqual([]);
+    expect(await hasFile(earlier)).toBe(false);
+  });
+
+  test('is no longer an earlier version when a revision restores it', async () => {
+    const earlier = await tablet.findExhibit('C-2');
+    await tablet.addMarking('C-2');
+    await importRevision();
+
+    await tablet.importFile(await writeTestBundle({revision: 3}));
+
+    expect(await readTable('EarlierVersion')).toEqual([]);
+    expect(await hasFile(earlier)).toBe(true);
+  });
+});
+
+describe('a withdrawn exhibit', () => {
+  test.each(['addMarking', 'addNote', 'addStop'])(
+    'stays, labelled, after %s',
+    async addWork => {
+      await tablet[addWork]('R-1');
+
+      await importRevision();
+
+      const exhibit = await tablet.findExhibit('R-1');
+      expect(exhibit.isWithdrawn).toBe(true);
+      expect(await hasFile(exhibit)).toBe(true);
+      expect(await tablet.listPageTexts('R-1')).toEqual(['reply']);
+    },
+  );
+
+  test('without work is removed with its file and text', async () => {
+    const exhibit = await tablet.findExhibit('R-1');
+
+    await importRevision();
+
+    expect(await tablet.findExhibit('R-1')).toBeUndefined();
+    expect(await hasFile(exhibit)).toBe(false);
+    expect(await tablet.listPageTexts('R-1')).toEqual([]);
+  });
+
+  test('loses its label when a later revision lists it again', async () => {
+    await tablet.addNote('R-1');
+    await importRevision();
+
+    await tablet.importFile(await writeTestBundle({revision: 3}));
+
+    expect((await tablet.findExhibit('R-1')).isWithdrawn).toBe(false);
+  });
+});
+
+describe('a revision that is not newer', () => {
+  test('changes nothing if it is the same bundle', async () => {
+    const initialState = await tablet.readState();
+
+    const {outcome} = await tablet.importFile(await writeTestBundle());
+
+    expect(outcome).toBe('unchanged');
+    expect(await tablet.readState()).toEqual(initialState);
+  });
+
+  test('with other content changes nothing if the user declines', async () => {
+    const initialState = await tablet.readState();
+
+    await expect(
+      importRevision({revision: 1}, {confirmSameRevision: () => false}),
+    ).rejects.toMatchObject({code: 'CANCELLED'});
+    expect(await tablet.readState()).toEqual(initialState);
+  });
+
+  test('with other content is applied if the user confirms', async () => {
+    await importRevision({revision: 1}, {confirmSameRevision: () => true});
+
+    expect(await tablet.findExhibit('C-3')).toBeDefined();
+  });
+
+  test('is refused with both numbers if it is older', async () => {
+    await importRevision();
+
+    const failure = await tablet
+      .importFile(await writeTestBundle())
+      .catch(describeFailure);
+
+    expect(failure.message).toBe(
+      'It is revision 1 of Aster v. Birch, and this tablet already has revision 2.',
+    );
+  });
+});
