@@ -29,7 +29,7 @@ const NATIVE_LIBRARIES = {
 };
 
 const SERVICE_ADAPTERS = {
-  regex: '^services/(?!errorCodes$)',
+  regex: '^services/(?!(errorCodes|abortSignal)$)',
   message: 'Get services from useServices or the saga context.',
 };
 

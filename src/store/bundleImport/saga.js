@@ -14,12 +14,9 @@ import {listMatters} from 'database/matterRepository';
 import strings from 'localization/strings';
 import {ErrorCode} from 'services/errorCodes';
 import {callRepository, withFailureToast} from 'store/effects';
+import {authenticateForMatter} from 'store/lock/authenticate';
 import {matterOpenRequested} from 'store/matter/slice';
-import {
-  authorizeChange,
-  getStorageContext,
-  refreshChangedMatter,
-} from 'store/matters/saga';
+import {getStorageContext, refreshChangedMatter} from 'store/matters/saga';
 import {callAsyncOperation} from 'store/sagaBridge';
 import {describeFailure} from './describeFailure';
 import {importBundle} from './pipeline/importBundle';
@@ -62,7 +59,7 @@ function createCallbacks({signal, runEffect, dispatch}) {
       null,
     confirmSameRevision: () =>
       ask(confirmationRequested(), sameRevisionConfirmed),
-    authenticate: matter => runEffect(call(authorizeChange, matter)),
+    authenticate: matter => runEffect(call(authenticateForMatter, matter)),
   };
 }
 

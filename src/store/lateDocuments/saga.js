@@ -4,6 +4,7 @@ import {
   put,
   select,
   take,
+  takeEvery,
   takeLeading,
 } from 'redux-saga/effects';
 import {listExhibits} from 'database/exhibitRepository';
@@ -18,11 +19,9 @@ import {
   showFailure,
   withFailureToast,
 } from 'store/effects';
-import {
-  authorizeChange,
-  getStorageContext,
-  refreshChangedMatter,
-} from 'store/matters/saga';
+import {authenticateForOpening} from 'store/lock/authenticate';
+import {matterClosed} from 'store/matter/slice';
+import {getStorageContext, refreshChangedMatter} from 'store/matters/saga';
 import {callAsyncOperation} from 'store/sagaBridge';
 import {toastShown} from 'store/toast/slice';
 import {
@@ -106,7 +105,7 @@ function* processForm(matterId) {
 function* addPickedDocuments({payload: matterId}) {
   const services = yield getContext('services');
   const matter = yield call(callRepository, findMatter, matterId);
-  if (!(yield call(authorizeChange, matter))) {
+  if (!(yield call(authenticateForOpening, matter))) {
     return;
   }
   const files = yield call(services.filePicker.pickPdfFiles);
@@ -134,7 +133,14 @@ function* confirmAndRemoveDocument({payload: exhibit}) {
   }
 }
 
+/** Leaving a lock screen closes its matter, whose documents must not then show over Matters. */
+function* closeDialogs() {
+  yield put(additionCancelled());
+  yield put(removalAnswered(false));
+}
+
 export function* lateDocumentsSaga() {
+  yield takeEvery(matterClosed, closeDialogs);
   yield takeLeading(
     documentsAddRequested,
     withFailureToast(addPickedDocuments, text.readFailed),

@@ -16,6 +16,7 @@ import {
 } from 'database/matterRepository';
 import strings from 'localization/strings';
 import {callRepository, withFailureToast} from 'store/effects';
+import {authenticateForMatter} from 'store/lock/authenticate';
 import {selectMatterId} from 'store/matter/selectors';
 import {matterRefreshRequested} from 'store/matter/slice';
 import {toastShown} from 'store/toast/slice';
@@ -39,11 +40,6 @@ export function* getStorageContext() {
   });
 }
 
-/** Returns whether the user may update, add to or delete `matter`. */
-export function* authorizeChange(matter) {
-  return !matter.locked;
-}
-
 function* loadMatters() {
   try {
     yield put(mattersLoaded(yield call(callRepository, listMatters)));
@@ -62,7 +58,7 @@ export function* refreshChangedMatter(matterId) {
 
 function* confirmAndDeleteMatter({payload: matterId}) {
   const matter = yield call(callRepository, findMatter, matterId);
-  if (!matter || !(yield call(authorizeChange, matter))) {
+  if (!matter || !(yield call(authenticateForMatter, matter))) {
     return;
   }
   const localWork = yield call(callRepository, countLocalWork, matterId);
