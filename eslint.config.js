@@ -115,7 +115,13 @@ module.exports = [
   ...reactNativeConfig,
   {
     files: ['**/*.js', '**/*.mjs'],
-    languageOptions: {globals: {...globals.es2021, performance: 'readonly'}},
+    languageOptions: {
+      globals: {
+        ...globals.es2021,
+        performance: 'readonly',
+        TextEncoder: 'readonly',
+      },
+    },
     rules: {
       'no-bitwise': 'off',
       'no-undef': 'error',

@@ -46,7 +46,13 @@ function buildUnusedWithdrawnExhibitDeletion(matterId) {
 export function buildDocumentWrites(matterId, storedExhibits, documents) {
   const storedById = new Map(storedExhibits.map(row => [row.id, row]));
   const valuesById = new Map(documents.map(values => [values.id, values]));
-  const ids = new Set([...valuesById.keys(), ...storedById.keys()]);
+  // Briefs take the bundle's order, ahead of those that it does not list.
+  const bundleDocuments = documents.filter(
+    values => !values.isAddedOnTablet && !values.isWithdrawn,
+  );
+  const ids = new Set(
+    [...bundleDocuments, ...storedExhibits, ...documents].map(({id}) => id),
+  );
   const rows = sortDocuments(
     [...ids].map(id => ({...storedById.get(id), ...valuesById.get(id)})),
   ).map((row, position) => ({...row, position}));

@@ -65,8 +65,11 @@ function* proposeDrafts(matterId, files) {
 }
 
 function* saveDrafts(matterId) {
-  const {drafts} = yield select(selectLateDocuments);
   const storedExhibits = yield call(callRepository, listExhibits, matterId);
+  const {status, drafts} = yield select(selectLateDocuments);
+  if (status === 'idle') {
+    return;
+  }
   const results = parseDrafts(matterId, drafts, storedExhibits);
   if (results.some(({errors}) => errors)) {
     yield put(draftsRejected(results));
