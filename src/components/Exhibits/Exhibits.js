@@ -24,6 +24,7 @@ import styles from './styles';
 const renderRow = ({item}) => <ExhibitRow exhibit={item} />;
 const getRowKey = exhibit => exhibit.id;
 const NO_POSITION_TRACKING = {disabled: true};
+const OVERSCAN_HEIGHT = 200;
 
 /** Keeps the open exhibit's row in view. */
 function ExhibitList({exhibits}) {
@@ -47,6 +48,7 @@ function ExhibitList({exhibits}) {
     <FlashList
       contentContainerStyle={styles.list}
       data={exhibits}
+      drawDistance={OVERSCAN_HEIGHT}
       keyboardShouldPersistTaps="handled"
       keyExtractor={getRowKey}
       maintainVisibleContentPosition={NO_POSITION_TRACKING}

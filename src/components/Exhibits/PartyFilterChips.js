@@ -1,9 +1,11 @@
 import {useMemo} from 'react';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ChipGroup} from 'common/ChipGroup/ChipGroup';
 import {listPrefixes, PartyFilter} from 'domain/exhibitFilter';
 import strings from 'localization/strings';
 import {selectExhibits} from 'store/matter/selectors';
+import styles from './styles';
 
 /** Chooses a party filter for `matchesPartyFilter`. */
 export function PartyFilterChips({value, onChange, includesBriefs = true}) {
@@ -19,11 +21,13 @@ export function PartyFilterChips({value, onChange, includesBriefs = true}) {
     ];
   }, [exhibits, includesBriefs]);
   return (
-    <ChipGroup
-      label={strings.viewer.exhibits.partyFilter}
-      onChange={onChange}
-      options={options}
-      value={value}
-    />
+    <View style={styles.chips}>
+      <ChipGroup
+        label={strings.viewer.exhibits.partyFilter}
+        onChange={onChange}
+        options={options}
+        value={value}
+      />
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import {Overlay} from 'common/Overlay/Overlay';
 import popoverStyles from 'common/Popover/styles';
 import {useAnchoredPosition} from 'common/Popover/useAnchoredPosition';
 import {ExhibitRow} from 'components/Exhibits/ExhibitRow';
+import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import styles from './styles';
 
@@ -40,6 +41,7 @@ export function Suggestions({
   onDismiss,
 }) {
   const position = useAnchoredPosition(anchorRef);
+  const {isNarrow} = useWindowLayout();
   return (
     position && (
       <Overlay>
@@ -47,7 +49,11 @@ export function Suggestions({
         <View
           aria-label={strings.viewer.goTo.suggestions}
           role="region"
-          style={[popoverStyles.card, styles.card, position]}>
+          style={[
+            popoverStyles.card,
+            position,
+            isNarrow ? styles.narrowCard : styles.card,
+          ]}>
           <ScrollView
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="always">

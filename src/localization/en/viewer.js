@@ -2,6 +2,16 @@ import {formatCount, formatNumber} from 'localization/format';
 
 const getExhibitName = exhibit => exhibit.label ?? exhibit.title;
 
+const MAX_SHORT_NAME_LENGTH = 24;
+
+/** Shortens a brief's title, so that the page number after it stays visible on a button. */
+function getShortName(exhibit) {
+  const name = getExhibitName(exhibit);
+  return name.length > MAX_SHORT_NAME_LENGTH
+    ? `${name.slice(0, MAX_SHORT_NAME_LENGTH - 1).trimEnd()}…`
+    : name;
+}
+
 export default {
   title: 'Viewer',
   exhibitTitle: ({label, title}) => [label, title].filter(Boolean).join(' · '),
@@ -10,7 +20,7 @@ export default {
   pageImage: (exhibit, page) => `${getExhibitName(exhibit)}, page ${page}`,
   thumbnail: page => `Page ${page}`,
   pages: 'Pages',
-  backTo: (exhibit, page) => `Back to ${getExhibitName(exhibit)}, p. ${page}`,
+  backTo: (exhibit, page) => `Back to ${getShortName(exhibit)}, p. ${page}`,
   moreActions: 'More actions',
   rotate: 'Rotate page',
   fitPage: 'Fit page',

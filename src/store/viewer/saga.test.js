@@ -82,6 +82,16 @@ test('Back undoes jumps one at a time and skips page turns', async () => {
   expect(describePosition(app)).toBe('C-41 p3');
 });
 
+test('Back undoes a move to a distant thumbnail', async () => {
+  const app = await openSampleAt('C-41', 1);
+  const cause = NavigationCause.PAGE_TURN;
+  app.store.dispatch(labelRequested({label: 'C-41', page: 5, cause}));
+
+  app.store.dispatch(backRequested());
+
+  expect(describePosition(app)).toBe('C-41 p1');
+});
+
 test('a restart restores the matter, page and region', async () => {
   const app = await openSampleAt('C-41', 3);
   app.store.dispatch(regionChanged(REGION));

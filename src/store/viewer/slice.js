@@ -30,11 +30,18 @@ function isJump(cause) {
 
 function updateBackStack(state, {exhibitId, page, cause}) {
   const {location, region, backStack} = state;
-  const isSamePage =
-    location?.exhibitId === exhibitId && location.page === page;
+  const distance =
+    location?.exhibitId === exhibitId
+      ? Math.abs(page - location.page)
+      : Infinity;
+  // A distant thumbnail is a page turn to the display, and a jump to the reader.
+  const hasJumped =
+    cause === NavigationCause.PAGE_TURN
+      ? distance > 1
+      : isJump(cause) && distance > 0;
   if (cause === NavigationCause.BACK) {
     backStack.pop();
-  } else if (location && !isSamePage && isJump(cause)) {
+  } else if (location && hasJumped) {
     state.backStack = [...backStack, {...location, region}].slice(
       -MAX_BACK_ENTRIES,
     );

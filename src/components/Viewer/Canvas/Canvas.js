@@ -52,7 +52,7 @@ function Pages({exhibit, page, viewSize}) {
   const pageOptions = {exhibit, page, viewSize, attemptCount};
   const {source, layout, error: sizeError} = usePageLayout(pageOptions);
   const {viewport, region, commitRegion} = useViewport(layout);
-  const pagerPosition = usePager(page);
+  const pager = usePager(page);
   const toolName = useSelector(selectActiveTool);
   const {tools, registerTool} = useToolRegistry();
   const onError = useCallback(
@@ -100,14 +100,14 @@ function Pages({exhibit, page, viewSize}) {
           key={`${exhibit.id}/${source.path}/${slidePage}/${attemptCount}`}
           open={slidePage === page ? {viewport, region, onError} : null}
           page={slidePage}
-          pagerPosition={pagerPosition}>
+          pagerPosition={pager.position}>
           {slidePage === page && viewer && !failure && <ViewerPageLayers />}
         </Slide>
       ))}
       {viewer && !failure && (
         <GestureSurface
           onRegionChange={commitRegion}
-          pagerPosition={pagerPosition}
+          pager={pager}
           tool={tools[toolName]}
           toolName={toolName}
         />

@@ -10,12 +10,7 @@ import {usePageGesture} from './usePageGesture';
 import {useTapHandler} from './useTapHandler';
 
 /** The empty view above the pages that receives every touch. */
-export function GestureSurface({
-  toolName,
-  tool,
-  pagerPosition,
-  onRegionChange,
-}) {
+export function GestureSurface({toolName, tool, pager, onRegionChange}) {
   const dispatch = useDispatch();
   const viewer = useViewer();
   const {exhibit, page, layout, viewport} = viewer;
@@ -27,8 +22,7 @@ export function GestureSurface({
   const gesture = usePageGesture({
     layout,
     viewport,
-    pagerPosition,
-    page,
+    pager,
     pageCount: exhibit.pageCount,
     toolName,
     tool,

@@ -15,9 +15,10 @@ const MOMENTUM_MS = 140;
 const GLIDE_DURATION_MS = 400;
 const ORIGIN = {x: 0, y: 0};
 
-function hasPage({page, pageCount}, step) {
+function hasPage({pager, pageCount}, step) {
   'worklet';
-  return page + step >= 1 && page + step <= pageCount;
+  const page = pager.openPage.get() + step;
+  return page >= 1 && page <= pageCount;
 }
 
 /**
@@ -26,7 +27,8 @@ function hasPage({page, pageCount}, step) {
  */
 export function updateNavigation(scene, drag, command) {
   'worklet';
-  const {layout, viewport, pagerPosition, page} = scene;
+  const {layout, viewport, pager} = scene;
+  const page = pager.openPage.get();
   const deltaX = command.to.x - command.from.x;
   const deltaY = command.to.y - command.from.y;
   if (drag.isSwipe === null) {
@@ -39,13 +41,13 @@ export function updateNavigation(scene, drag, command) {
     const resistance = hasPage(scene, -Math.sign(drag.distance))
       ? 1
       : END_RESISTANCE;
-    pagerPosition.set(
+    pager.position.set(
       page - (resistance * drag.distance) / layout.viewSize.width,
     );
     return;
   }
   drag.isSwipe = false;
-  pagerPosition.set(page);
+  pager.position.set(page);
   viewport.set(transformViewport(layout, viewport.get(), command));
 }
 
@@ -61,8 +63,8 @@ function endSwipe(scene, distance, {velocity, canSwipe}) {
   ) {
     scheduleOnRN(scene.onPageTurn, step);
   } else {
-    scene.pagerPosition.set(
-      withTiming(scene.page, {duration: MOTION_DURATION_MS}),
+    scene.pager.position.set(
+      withTiming(scene.pager.openPage.get(), {duration: MOTION_DURATION_MS}),
     );
   }
 }

@@ -22,6 +22,6 @@ export default StyleSheet.create({
     ...fill,
     paddingLeft: PAGE_INSETS.left,
     paddingRight: PAGE_INSETS.right,
-    backgroundColor: colors.pageBackdrop,
+    backgroundColor: colors.card,
   },
 });

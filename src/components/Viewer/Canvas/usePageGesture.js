@@ -82,7 +82,7 @@ function runCommand(scene, drag, command) {
  * The page's only gesture. It passes each touch to the arbiter and runs the arbiter's commands on the
  * UI thread, so nothing renders until the pointers lift.
  *
- * @param scene `{layout, viewport, pagerPosition, page, pageCount, toolName, tool, onTap,
+ * @param scene `{layout, viewport, pager, pageCount, toolName, tool, onTap,
  *   onPageTurn, onRegionChange}`
  */
 export function usePageGesture(scene) {

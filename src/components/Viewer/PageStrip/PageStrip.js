@@ -14,15 +14,21 @@ function getItemLayout(_, index) {
 
 export function PageStrip({exhibit, page}) {
   const listRef = useRef(null);
+  const scrollOffset = useRef(0);
   const [width, setWidth] = useState(0);
   const pages = useMemo(
     () => Array.from({length: exhibit.pageCount}, (_, index) => index + 1),
     [exhibit.pageCount],
   );
 
+  // Centres the open page only if it is out of view, so a tapped thumbnail stays under the finger.
   useEffect(() => {
     const {offset} = getItemLayout(null, page - 1);
-    if (width > 0) {
+    const visibleOffset = offset - scrollOffset.current;
+    if (
+      width > 0 &&
+      (visibleOffset < 0 || visibleOffset + ITEM_WIDTH > width)
+    ) {
       listRef.current.scrollToOffset({
         offset: Math.max(0, offset - (width - ITEM_WIDTH) / 2),
         animated: false,
@@ -42,6 +48,9 @@ export function PageStrip({exhibit, page}) {
       keyboardShouldPersistTaps="handled"
       keyExtractor={String}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onScroll={event => {
+        scrollOffset.current = event.nativeEvent.contentOffset.x;
+      }}
       ref={listRef}
       renderItem={({item}) => (
         <Thumbnail exhibit={exhibit} isOpen={item === page} page={item} />
