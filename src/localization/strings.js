@@ -1,7 +1,9 @@
 import account from './en/account';
 import app from './en/app';
 import bundleImport from './en/bundleImport';
+import clock from './en/clock';
 import common from './en/common';
+import hearingList from './en/hearingList';
 import licence from './en/licence';
 import lock from './en/lock';
 import markup from './en/markup';
@@ -9,13 +11,16 @@ import lateDocuments from './en/lateDocuments';
 import matter from './en/matter';
 import matters from './en/matters';
 import settings from './en/settings';
+import presenter from './en/presenter';
 import viewer from './en/viewer';
 
 export default {
   account,
   app,
   bundleImport,
+  clock,
   common,
+  hearingList,
   licence,
   lock,
   markup,
@@ -23,5 +28,6 @@ export default {
   matter,
   matters,
   settings,
+  presenter,
   viewer,
 };

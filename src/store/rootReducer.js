@@ -1,10 +1,12 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import account from './account/slice';
 import bundleImport from './bundleImport/slice';
+import clock from './clock/slice';
 import device from './device/slice';
 import display from './display/slice';
 import incomingBundle from './incomingBundle/slice';
 import lateDocuments from './lateDocuments/slice';
+import hearingList from './hearingList/slice';
 import layout from './layout/slice';
 import licence from './licence/slice';
 import lock from './lock/slice';
@@ -13,6 +15,9 @@ import matter, {matterClosed, matterOpened} from './matter/slice';
 import matters from './matters/slice';
 import pageWords from './pageWords/slice';
 import pendingWrites from './pendingWrites/slice';
+import {followViewer} from './presentation/followViewer';
+import presentation from './presentation/slice';
+import shownPages from './shownPages/slice';
 import stylus from './stylus/slice';
 import toast from './toast/slice';
 import viewer from './viewer/slice';
@@ -41,10 +46,14 @@ const workspaceReducers = {
 
 /** State that is discarded when a matter opens or closes. */
 const matterReducers = {
+  clock,
+  hearingList,
   layout,
   markup,
   matter,
   pageWords,
+  presentation,
+  shownPages,
   viewer,
 };
 
@@ -71,5 +80,6 @@ function discardEndedState(state, action) {
 }
 
 export function rootReducer(state, action) {
-  return combinedReducer(discardEndedState(state, action), action);
+  const nextState = combinedReducer(discardEndedState(state, action), action);
+  return followViewer(state, nextState, action);
 }

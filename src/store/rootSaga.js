@@ -1,7 +1,10 @@
 import {all, call} from 'redux-saga/effects';
 import {accountSaga} from './account/saga';
 import {bundleImportSaga} from './bundleImport/saga';
+import {clockSaga} from './clock/saga';
 import {deviceSaga} from './device/saga';
+import {hearingListSaga} from './hearingList/saga';
+import {keyboardSaga} from './keyboard/saga';
 import {licenceSaga} from './licence/saga';
 import {appSwitcherOverlaySaga, lockSaga} from './lock/saga';
 import {markupSaga} from './markup/saga';
@@ -12,6 +15,8 @@ import {mattersSaga} from './matters/saga';
 import {pageCacheSaga} from './pageCache/saga';
 import {pageWordsSaga} from './pageWords/saga';
 import {pendingWritesSaga} from './pendingWrites/saga';
+import {presentationSaga} from './presentation/saga';
+import {shownPagesSaga} from './shownPages/saga';
 import {stylusSaga} from './stylus/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
 import {viewerSaga} from './viewer/saga';
@@ -31,6 +36,11 @@ const workspaceSagas = [
   lateDocumentsSaga,
   matterSaga,
   viewerSaga,
+  presentationSaga,
+  shownPagesSaga,
+  hearingListSaga,
+  clockSaga,
+  keyboardSaga,
   lastMatterSaga,
   markupSaga,
   pageWordsSaga,

@@ -1,5 +1,6 @@
 import Files from 'lucide-react-native/icons/files';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -7,7 +8,11 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Backdrop} from 'common/Backdrop/Backdrop';
 import {Rail} from 'common/Rail/Rail';
 import {RailItem} from 'common/Rail/RailItem';
+import {ClockRailItem} from 'components/Clock/ClockRailItem';
+import {DisplayChannelProvider} from 'components/Display/DisplayChannel';
 import {Exhibits} from 'components/Exhibits/Exhibits';
+import {HearingListPanel} from 'components/HearingList/HearingListPanel';
+import {DisplayOutput} from 'components/Presenter/DisplayOutput';
 import {Viewer} from 'components/Viewer/Viewer';
 import {useBackButton} from 'hooks/useBackButton';
 import {useWindowLayout} from 'hooks/useWindowLayout';
@@ -24,7 +29,10 @@ import {selectIsGuest} from 'store/workspace/slice';
 import styles from './styles';
 
 /** Rail order: exhibits, hearingList, chronology, search, notes. Each is `{name, icon, panel}`. */
-const TABS = [{name: 'exhibits', icon: Files, panel: Exhibits}];
+const TABS = [
+  {name: 'exhibits', icon: Files, panel: Exhibits},
+  {name: 'hearingList', icon: ListOrdered, panel: HearingListPanel},
+];
 
 function MatterRail() {
   const dispatch = useDispatch();
@@ -34,11 +42,16 @@ function MatterRail() {
   return (
     <Rail
       footer={
-        <RailItem
-          icon={isGuest ? LogOut : LayoutGrid}
-          label={isGuest ? strings.matter.leaveSample : strings.matter.matters}
-          onPress={() => dispatch(matterClosed())}
-        />
+        <>
+          <ClockRailItem />
+          <RailItem
+            icon={isGuest ? LogOut : LayoutGrid}
+            label={
+              isGuest ? strings.matter.leaveSample : strings.matter.matters
+            }
+            onPress={() => dispatch(matterClosed())}
+          />
+        </>
       }>
       {TABS.map(({name, icon}) => {
         const isActive = isPanelOpen && name === activeTab;
@@ -65,7 +78,10 @@ function MatterPanes() {
   useBackButton(() => dispatch(matterClosed()));
   return (
     <View style={styles.panes}>
-      <Viewer />
+      <DisplayChannelProvider>
+        <Viewer />
+        <DisplayOutput />
+      </DisplayChannelProvider>
       {isPanelOpen && isCompact && (
         <Backdrop
           onDismiss={() => dispatch(panelClosed())}

@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {LoadingState} from 'common/LoadingState/LoadingState';
 import {useChangeEffect} from 'hooks/useChangeEffect';
+import {RehearsalPreview} from 'components/Presenter/RehearsalPreview';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {panelClosed} from 'store/layout/slice';
@@ -72,6 +73,7 @@ export function Viewer() {
           <ViewerBars />
           <View style={styles.stage}>
             <Canvas exhibit={exhibit} page={page} />
+            <RehearsalPreview />
             <View style={styles.toolbar}>
               <ViewerToolbar />
             </View>

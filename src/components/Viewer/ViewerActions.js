@@ -5,6 +5,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from 'common/IconButton/IconButton';
 import {MenuButton} from 'common/Menu/MenuButton';
 import {useRemoveDocumentAction} from 'components/AddDocuments/useRemoveDocumentAction';
+import {useAddStopAction} from 'components/HearingList/useAddStopAction';
+import {useShownTodayAction} from 'components/Presenter/ShownTodaySheet';
 import strings from 'localization/strings';
 import {selectRegion} from 'store/viewer/selectors';
 import {regionChanged, rotationRequested} from 'store/viewer/slice';
@@ -32,6 +34,8 @@ export function ViewerActions({isCollapsed}) {
   // Buttons where there is room: note, copy citation, add stop, share.
   const buttonActions = [].filter(Boolean);
   const menuActions = [...usePageActions(), useRemoveDocumentAction()];
+  const buttonActions = [useAddStopAction()].filter(Boolean);
+  const menuActions = [...usePageActions(), useShownTodayAction()];
   return (
     <View style={styles.actions}>
       {!isCollapsed &&

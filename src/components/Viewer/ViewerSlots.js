@@ -1,9 +1,24 @@
+import {useSelector} from 'react-redux';
+import {ClockSheet} from 'components/Clock/ClockSheet';
+import {StopNavigation} from 'components/HearingList/StopNavigation';
+import {StopNoteDialog} from 'components/HearingList/StopNoteDialog';
+import {ConnectDialog} from 'components/Presenter/ConnectDialog';
+import {PresentButton} from 'components/Presenter/PresentButton';
+import {PresenterBar} from 'components/Presenter/PresenterBar';
+import {PresenterLayers} from 'components/Presenter/PresenterLayers';
+import {ShownTodaySheet} from 'components/Presenter/ShownTodaySheet';
+import {selectOpenSheet} from 'store/layout/slice';
+
 /**
  * Over the open page, in drawing order. They mount with the page, receive no touches, and may call
  * `useViewer`, `useTool` and `usePageTap`.
  */
 export function ViewerPageLayers() {
-  return <></>;
+  return (
+    <>
+      <PresenterLayers />
+    </>
+  );
 }
 
 /** Floats at the top right of the canvas. */
@@ -13,22 +28,34 @@ export function ViewerToolbar() {
 
 /** Full-width bars and banners under the header. */
 export function ViewerBars() {
-  return <></>;
+  return (
+    <>
+      <PresenterBar />
+    </>
+  );
 }
 
 /** The header's accent button. */
 export function ViewerPrimaryAction() {
-  return <></>;
+  return <PresentButton />;
 }
 
 /** Beside Back, at the right of the page strip. */
 export function ViewerFooterActions() {
-  return <></>;
+  return <StopNavigation />;
 }
 
 /** Bottom sheets and dialogs. */
 export function ViewerSheets() {
-  return <></>;
+  const openSheet = useSelector(selectOpenSheet);
+  return (
+    <>
+      {openSheet === 'clock' && <ClockSheet />}
+      {openSheet === 'shownToday' && <ShownTodaySheet />}
+      <ConnectDialog />
+      <StopNoteDialog />
+    </>
+  );
 }
 
 /** At the top right corner of a thumbnail. Props: `{exhibit, page}`. */

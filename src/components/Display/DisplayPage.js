@@ -1,0 +1,108 @@
+import {useEffect, useEffectEvent, useMemo} from 'react';
+import {View} from 'react-native';
+import {
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {MarkupLayers} from 'components/MarkupShapes/MarkupLayers';
+import {PageImage} from 'components/PageView/PageImage';
+import {usePageSize} from 'components/PageView/usePageResource';
+import {getPageKey} from 'domain/markup/content';
+import {createDisplayLayout, getDisplayRegion} from 'domain/presentation';
+import {getRegionViewport} from 'domain/viewport';
+import {RenderPriority} from 'store/pageCache/imageCache';
+import {LaserPointer} from './LaserPointer';
+import styles from './styles';
+
+/** Smooths the presenter's pinches and pans, which look abrupt on a large screen. */
+const FOLLOW_TIMING = {duration: 150, easing: Easing.out(Easing.quad)};
+
+function SizedPage({
+  frame,
+  pageSize,
+  display,
+  pageCache,
+  channel,
+  onReady,
+  onError,
+}) {
+  const {source, rotation, markups} = frame;
+  const {width, height, scale} = display;
+  const pageKey = getPageKey(frame);
+  const layout = useMemo(
+    () => createDisplayLayout({pageSize, viewSize: {width, height}, rotation}),
+    [pageSize, width, height, rotation],
+  );
+  const region = getDisplayRegion(layout, frame);
+  const viewport = useSharedValue(getRegionViewport(layout, region));
+  const {gestureView} = channel;
+
+  useAnimatedReaction(
+    () => {
+      const view = gestureView.value;
+      return getRegionViewport(
+        layout,
+        view?.pageKey === pageKey ? getDisplayRegion(layout, view) : region,
+      );
+    },
+    target => viewport.set(withTiming(target, FOLLOW_TIMING)),
+  );
+
+  return (
+    <>
+      <PageImage
+        layout={layout}
+        onError={onError}
+        onReady={onReady}
+        pageCache={pageCache}
+        pixelRatio={scale}
+        priority={RenderPriority.DISPLAY}
+        region={region}
+        source={source}
+        viewport={viewport}
+      />
+      <MarkupLayers
+        layout={layout}
+        markups={markups}
+        pageKey={pageKey}
+        stroke={channel.stroke}
+        viewport={viewport}
+      />
+      <LaserPointer
+        layout={layout}
+        pageKey={pageKey}
+        pointer={channel.pointer}
+        viewport={viewport}
+      />
+    </>
+  );
+}
+
+/** One page with its markings. It is mounted invisible, and reports when its images are decoded. */
+export function DisplayPage({isVisible, ...pageProps}) {
+  const {pageSize, error} = usePageSize(
+    pageProps.pageCache,
+    pageProps.frame.source,
+  );
+  const reportError = useEffectEvent(pageProps.onError);
+
+  useEffect(() => {
+    if (error) {
+      reportError();
+    }
+  }, [error]);
+
+  return (
+    <View
+      style={[styles.layer, !isVisible && styles.invisible]}
+      testID={
+        isVisible
+          ? `display-page-${pageProps.frame.exhibitId}-${pageProps.frame.page}`
+          : undefined
+      }>
+      {pageSize && <SizedPage pageSize={pageSize} {...pageProps} />}
+    </View>
+  );
+}

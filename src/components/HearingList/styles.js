@@ -1,0 +1,40 @@
+import {StyleSheet} from 'react-native';
+import {colors} from 'theme/colors';
+import {radii, shadows, sizes} from 'theme/metrics';
+
+export default StyleSheet.create({
+  fill: {flex: 1},
+  draggableRow: {marginHorizontal: 8, borderRadius: radii.control},
+  draggedRow: {
+    zIndex: 1,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  dragHandle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  stop: {paddingLeft: 12, flexDirection: 'row', borderRadius: radii.control},
+  currentStop: {backgroundColor: colors.selectedRow},
+  stopNumber: {minWidth: 24, paddingTop: 11, paddingRight: 4},
+  stopBody: {flex: 1, paddingBottom: 8},
+  stopTarget: {paddingTop: 10, gap: 4},
+  stopHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  stopNote: {minHeight: 24},
+  stopButton: {alignSelf: 'flex-start', maxWidth: '100%', marginVertical: 4},
+  navigation: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  summary: {
+    width: 200,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  narrowSummary: {width: 120},
+});

@@ -1,0 +1,48 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {Display} from 'components/Display/Display';
+import {useDisplayChannel} from 'components/Display/DisplayChannel';
+import {usePageCache} from 'hooks/usePageCache';
+import {useServices} from 'hooks/useServices';
+import {useStoreListener} from 'hooks/useStoreListener';
+import {selectDisplay} from 'store/display/slice';
+import {selectPresentationFrame} from 'store/presentation/selectors';
+import {displayRenderFailed} from 'store/presentation/slice';
+import {pageShown} from 'store/shownPages/slice';
+import {useDisplayPrefetch} from './usePrefetch';
+
+const selectOutput = createSelector(
+  selectPresentationFrame,
+  selectDisplay,
+  (frame, display) => frame && {frame, display},
+);
+
+/** The only code that gives the external display content. The display is black while it is unmounted. */
+export function DisplayOutput() {
+  const dispatch = useDispatch();
+  const {externalDisplay} = useServices();
+  const pageCache = usePageCache();
+  const channel = useDisplayChannel();
+  useDisplayPrefetch(useSelector(selectDisplay));
+
+  useStoreListener(selectOutput, output =>
+    externalDisplay.render(
+      output && (
+        <Display
+          channel={channel}
+          display={output.display}
+          frame={output.frame}
+          onError={() => dispatch(displayRenderFailed())}
+          onShown={({exhibitId, page}) =>
+            dispatch(pageShown({exhibitId, page}))
+          }
+          pageCache={pageCache}
+        />
+      ),
+    ),
+  );
+  useEffect(() => () => externalDisplay.render(null), [externalDisplay]);
+
+  return null;
+}

@@ -1,0 +1,55 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Users from 'lucide-react-native/icons/users';
+import {useDispatch, useSelector} from 'react-redux';
+import {MenuButton} from 'common/Menu/MenuButton';
+import strings from 'localization/strings';
+import {
+  selectMarkupGroups,
+  selectPresentation,
+} from 'store/presentation/selectors';
+import {markupsHidden, revealRequested} from 'store/presentation/slice';
+import {BarButton} from './BarButton';
+
+/** One tap reveals the presenter's own hidden markings. Colleagues' markings take a separate choice. */
+export function RevealControls() {
+  const dispatch = useDispatch();
+  const {own, colleagues} = useSelector(selectMarkupGroups);
+  const hasRevealed = useSelector(
+    state => selectPresentation(state).revealedKeys.length > 0,
+  );
+  const text = strings.presenter;
+  return (
+    <>
+      {own.length > 0 && (
+        <BarButton
+          accessibilityHint={text.revealOwn(own.length)}
+          icon={EyeOff}
+          label={text.hiddenMarkings(own.length)}
+          onPress={() => dispatch(revealRequested('own'))}
+        />
+      )}
+      {hasRevealed && (
+        <BarButton
+          icon={Eye}
+          label={text.hideAgain}
+          onPress={() => dispatch(markupsHidden())}
+        />
+      )}
+      {colleagues.length > 0 && (
+        <MenuButton
+          icon={Users}
+          items={[
+            {
+              label: text.revealColleagues(colleagues.length),
+              icon: Eye,
+              onPress: () => dispatch(revealRequested('colleagues')),
+            },
+          ]}
+          label={text.colleaguesMarkings}
+          variant="onDark"
+        />
+      )}
+    </>
+  );
+}

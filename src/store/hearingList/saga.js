@@ -1,0 +1,120 @@
+import {
+  call,
+  fork,
+  getContext,
+  put,
+  select,
+  take,
+  takeEvery,
+  takeLatest,
+} from 'redux-saga/effects';
+import {listHearingLists} from 'database/hearingListRepository';
+import {findMatterState, saveMatterState} from 'database/matterStateRepository';
+import {NavigationCause} from 'domain/navigationCause';
+import strings from 'localization/strings';
+import {withFailureToast} from 'store/effects';
+import {callMatterRepository} from 'store/matter/effects';
+import {selectMatterId} from 'store/matter/selectors';
+import {matterClosed, matterOpened} from 'store/matter/slice';
+import {presentRequested} from 'store/presentation/slice';
+import {toastShown} from 'store/toast/slice';
+import {pageOpened, pageRequested} from 'store/viewer/slice';
+import {
+  presentFromStopRequested,
+  stopOpenRequested,
+  stopStepRequested,
+} from './actions';
+import {watchListEdits} from './editSaga';
+import {
+  selectActiveList,
+  selectCurrentStopId,
+  selectCurrentStopIndex,
+  selectIsStopUnconfirmed,
+  selectStopById,
+  selectStops,
+} from './selectors';
+import {
+  currentStopChanged,
+  listActivated,
+  listsLoaded,
+  listsLoadFailed,
+  listsReloadRequested,
+} from './slice';
+
+const POSITION_STATE = 'hearingListPosition';
+
+function* loadLists() {
+  if (!(yield select(selectMatterId))) {
+    return;
+  }
+  const {crypto} = yield getContext('services');
+  try {
+    const lists = yield call(callMatterRepository, listHearingLists);
+    const position = yield call(
+      callMatterRepository,
+      findMatterState,
+      POSITION_STATE,
+    );
+    if (lists.length === 0) {
+      const name = strings.hearingList.defaultName;
+      lists.push({id: crypto.randomUUID(), name, stops: []});
+    }
+    yield put(listsLoaded({lists, position}));
+  } catch {
+    yield put(listsLoadFailed());
+  }
+}
+
+function* savePosition() {
+  yield call(callMatterRepository, saveMatterState, POSITION_STATE, {
+    activeListId: (yield select(selectActiveList)).id,
+    currentStopId: yield select(selectCurrentStopId),
+  });
+}
+
+/** Returns whether the Viewer now shows the page that the stop was made on. */
+function* openStop({payload: stopId}) {
+  const stop = yield select(selectStopById, stopId);
+  const isUnconfirmed = yield select(selectIsStopUnconfirmed, stop);
+  const {exhibitId, page, region} = stop;
+  yield put(currentStopChanged(stopId));
+  if (isUnconfirmed) {
+    const cause = NavigationCause.UNCONFIRMED_STOP;
+    yield put(pageRequested({exhibitId, page, cause}));
+    yield put(toastShown({message: strings.hearingList.checkReplacedPage}));
+    return false;
+  }
+  const cause = NavigationCause.STOP;
+  yield put(pageRequested({exhibitId, page, region, cause}));
+  yield take(pageOpened);
+  return true;
+}
+
+function* stepToStop({payload: step}) {
+  const stops = yield select(selectStops);
+  const stop = stops[(yield select(selectCurrentStopIndex)) + step];
+  if (stop) {
+    yield put(stopOpenRequested(stop.id));
+  }
+}
+
+function* presentFromStop(action) {
+  if (yield call(openStop, action)) {
+    yield put(presentRequested());
+  }
+}
+
+export function* hearingListSaga() {
+  yield takeLatest(
+    [matterOpened, matterClosed, listsReloadRequested],
+    loadLists,
+  );
+  yield takeEvery(
+    [currentStopChanged, listActivated],
+    withFailureToast(savePosition, strings.hearingList.savePositionFailed),
+  );
+  yield takeLatest(stopOpenRequested, openStop);
+  yield takeEvery(stopStepRequested, stepToStop);
+  yield takeLatest(presentFromStopRequested, presentFromStop);
+  yield fork(watchListEdits);
+}
