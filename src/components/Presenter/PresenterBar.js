@@ -90,7 +90,11 @@ export function PresenterBar() {
   const {icon, color, message, displayName} = barState;
   return (
     <View style={[styles.bar, {backgroundColor: color}]}>
-      <View aria-live="polite" role="status" style={styles.barStatus}>
+      <View
+        aria-live="polite"
+        role="status"
+        style={styles.barStatus}
+        testID="presenter-status">
         <Icon color={colors.white} icon={icon} size={16} />
         <Text
           color={colors.white}
