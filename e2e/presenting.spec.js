@@ -23,6 +23,9 @@ const getCanvasCenter = page => getPointIn(page.getByTestId('page-canvas'));
 const getLineFrom = (start, offsetY = 0) =>
   interpolatePoints(start, {x: start.x + 140, y: start.y + offsetY});
 
+// A low battery pauses text recognition, whose progress would render and write to the store.
+test.use({appOptions: {batteryLevel: 0.1}});
+
 test('the sample is presented without signing in', async ({app, page}) => {
   await app.openSample();
 
@@ -130,7 +133,6 @@ test.describe('in an editable matter', () => {
     const [start, ...points] = getLineFrom(await getCanvasCenter(page));
     await pressButton(page, 'Laser pointer');
     await app.pen.draw([start, ...points]);
-    await app.waitForTextRecognition();
     await app.pen.down(start);
     const stateBefore = await page.evaluateHandle(() =>
       window.preview.store.getState(),

@@ -45,19 +45,14 @@ const NOTES = {
     'Expect this in their opening. Read the last paragraph aloud, and note that their own authority says motive is irrelevant (RL-1, paragraph 41).',
 };
 
-// [label, page, note, first and last phrase of the zoomed region]
+// [label, page, note, first phrase of the zoomed region]
 const STOPS = [
-  [
-    'C-12',
-    4,
-    'Delivery date, Article VII.',
-    ['Article VII. Delivery', 'any extension of time.'],
-  ],
+  ['C-12', 4, 'Delivery date, Article VII.', 'Article VII. Delivery'],
   [
     'C-41',
     3,
     'Ask who decided to keep this from the charterers.',
-    ['Status of sea trials', 'follow its inspection.'],
+    'Status of sea trials',
   ],
   ['R-7', 2, 'Sent six weeks late. No mention of the thruster.'],
   ['C-44', 3, 'Gearbox wear before installation.'],
@@ -142,12 +137,16 @@ function createMarkups(layout, shape, phrase) {
   }));
 }
 
-function createRegion(layout, [firstPhrase, lastPhrase]) {
+/** Like a zoom on a tablet, the region is 4:3, so that no display cuts off the ends of its lines. */
+function createRegion(layout, firstPhrase) {
+  const left = layout.left - 24;
+  const right = layout.right + 24;
+  const top = Math.max(0, findPhraseLines(layout, firstPhrase)[0].top - 40);
   return createRect(layout, {
-    left: layout.left - 24,
-    right: layout.right + 24,
-    top: findPhraseLines(layout, firstPhrase)[0].top - 16,
-    bottom: findPhraseLines(layout, lastPhrase).at(-1).bottom + 16,
+    left,
+    right,
+    top,
+    bottom: top + (right - left) * 0.75,
   });
 }
 
@@ -165,11 +164,13 @@ export function createSeed(documents) {
       })),
     ),
     notes: Object.entries(NOTES).map(([label, body]) => ({label, body})),
-    stops: STOPS.map(([label, page, note, phrases]) => ({
+    stops: STOPS.map(([label, page, note, firstPhrase]) => ({
       label,
       page,
       note,
-      region: phrases ? createRegion(getLayout(label, page), phrases) : null,
+      region: firstPhrase
+        ? createRegion(getLayout(label, page), firstPhrase)
+        : null,
     })),
   };
 }

@@ -1,4 +1,8 @@
-import {importRequested, selectBundleImport} from 'store/bundleImport/slice';
+import {
+  importDismissed,
+  importRequested,
+  selectBundleImport,
+} from 'store/bundleImport/slice';
 import {selectListsStatus} from 'store/hearingList/selectors';
 import {selectExhibitsByLabel} from 'store/matter/selectors';
 import {matterOpenRequested} from 'store/matter/slice';
@@ -16,6 +20,7 @@ export async function importDemoBundle({services, store, waitForState}, name) {
   const file = await services.filePicker.describeFile(getFileUri(path));
   store.dispatch(importRequested({source: 'file', file}));
   await waitForState(state => selectBundleImport(state).status === 'succeeded');
+  store.dispatch(importDismissed());
 }
 
 /** Resolves, once the open matter is ready, with `testStore` and functions that operate the matter. */
