@@ -32,10 +32,12 @@ function usePageActions() {
 /** Each action is a MenuItem, or falsy where it does not apply. */
 export function ViewerActions({isCollapsed}) {
   // Buttons where there is room: note, copy citation, add stop, share.
-  const buttonActions = [].filter(Boolean);
-  const menuActions = [...usePageActions(), useRemoveDocumentAction()];
   const buttonActions = [useAddStopAction()].filter(Boolean);
-  const menuActions = [...usePageActions(), useShownTodayAction()];
+  const menuActions = [
+    ...usePageActions(),
+    useShownTodayAction(),
+    useRemoveDocumentAction(),
+  ];
   return (
     <View style={styles.actions}>
       {!isCollapsed &&
