@@ -10,7 +10,7 @@ const LICENCE_COLUMNS = [
 
 export async function findLicenceRecord(database) {
   const [row] = await database.query(
-    `SELECT ${LICENCE_COLUMNS.join(', ')} FROM User`,
+    `SELECT ${LICENCE_COLUMNS.join(', ')} FROM User WHERE licenceType IS NOT NULL`,
     [],
   );
   return row ? {...row, hasAddon: Boolean(row.hasAddon)} : null;

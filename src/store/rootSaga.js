@@ -1,5 +1,5 @@
 import {all, call} from 'redux-saga/effects';
-import {accountSaga} from './account/saga';
+import {accountSaga, guestSampleSaga} from './account/saga';
 import {bundleImportSaga} from './bundleImport/saga';
 import {clockSaga} from './clock/saga';
 import {deviceSaga} from './device/saga';
@@ -30,6 +30,7 @@ import {watchWorkspace} from './workspace/saga';
 const workspaceSagas = [
   licenceSaga,
   lockSaga,
+  guestSampleSaga,
   mattersSaga,
   bundleImportSaga,
   incomingBundleSaga,

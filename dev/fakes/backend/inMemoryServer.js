@@ -10,7 +10,7 @@ import {
   createErrorResponse,
   readBundle,
 } from './bundleResponse';
-import {syncRecords} from './syncRecords';
+import {createLog, syncRecords} from './syncRecords';
 import {TEST_LICENCE_KEY} from './testCredentials';
 
 const STORAGE_KEY = 'backend:state';
@@ -115,7 +115,7 @@ export function createInMemoryServer({storage = createMemoryStorage()} = {}) {
     state.matters[metadata.id] = {
       bundleUrl,
       memberEmails,
-      log: state.matters[metadata.id]?.log ?? {revision: 0, entries: []},
+      log: state.matters[metadata.id]?.log ?? createLog(),
       metadata: {
         encrypted: false,
         ...metadata,

@@ -14,7 +14,7 @@ function findRefusalCode(change, stored, user) {
     /^[\w:-]{1,128}$/.test(change.id) &&
     ['markup', 'note'].includes(change.kind) &&
     change.updatedAt >= 0 &&
-    (change.deleted || typeof change.payload === 'string');
+    (change.deleted || change.payload);
   if (!isValid) {
     return 'invalid_record';
   }
@@ -27,35 +27,43 @@ function findRefusalCode(change, stored, user) {
   return stored && stored.kind !== change.kind ? 'invalid_record' : null;
 }
 
-function createRecord({id, kind, updatedAt, deleted, payload}, stored, user) {
-  const now = Date.now();
-  return {
-    id,
-    kind,
-    authorId: user.id,
-    authorEmail: user.email,
-    updatedAt:
-      updatedAt > now ? Math.max(now, (stored?.updatedAt ?? 0) + 1) : updatedAt,
-    deleted,
-    payload: deleted ? null : payload,
-  };
+/** A retry gets the same value as its first attempt, so that it cannot overwrite a later edit. */
+function clampTimestamp(log, {id, updatedAt}, stored) {
+  const key = `${id} ${updatedAt}`;
+  const limit = Math.max(Date.now(), (stored?.updatedAt ?? 0) + 1);
+  if (updatedAt > limit) {
+    log.clampedTimestamps[key] ??= limit;
+  }
+  return log.clampedTimestamps[key] ?? updatedAt;
 }
+
+export const createLog = () => ({
+  revision: 0,
+  entries: [],
+  clampedTimestamps: {},
+});
 
 /** `log.entries` holds the current version of each record, in the order of its last change. */
 function applyChange(log, user, change) {
-  const {id} = change;
+  const {id, kind, deleted} = change;
   const stored = log.entries.find(entry => entry.record.id === id)?.record;
   const code = findRefusalCode(change, stored, user);
   if (code) {
     return {id, status: 'refused', code};
   }
-  const record = createRecord(change, stored, user);
+  const record = {
+    id,
+    kind,
+    authorId: user.id,
+    authorEmail: user.email,
+    updatedAt: clampTimestamp(log, change, stored),
+    deleted,
+    payload: deleted ? null : change.payload,
+  };
   if (stored && isWinningVersion(stored, record)) {
     return {id, status: 'superseded', record: stored};
   }
-  const isRepeat =
-    stored?.payload === record.payload && change.updatedAt > Date.now();
-  if (stored && (isRepeat || !isWinningVersion(record, stored))) {
+  if (stored && !isWinningVersion(record, stored)) {
     return {id, status: 'accepted', updatedAt: stored.updatedAt};
   }
   log.entries = log.entries.filter(entry => entry.record.id !== id);

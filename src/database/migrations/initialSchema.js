@@ -3,17 +3,18 @@
  * the workspace directory. The statements must run on SQLite 3.28.
  */
 export const initialSchema = [
-  // One row: the workspace's account and its cached licence (LicenceRecord in domain/licence.js).
+  // The workspace's account and its colleagues. Only the account's row has the licence columns,
+  // which are a LicenceRecord of domain/licence.js.
   `CREATE TABLE User (
     id TEXT PRIMARY KEY,
     email TEXT NOT NULL,
-    licenceType TEXT NOT NULL,
-    trialStartedAt INTEGER NOT NULL,
-    licenceExpiresAt INTEGER NOT NULL,
-    hasAddon INTEGER NOT NULL,
-    checkedAt INTEGER NOT NULL,
-    licenceTime INTEGER NOT NULL,
-    deviceTime INTEGER NOT NULL
+    licenceType TEXT,
+    trialStartedAt INTEGER,
+    licenceExpiresAt INTEGER,
+    hasAddon INTEGER,
+    checkedAt INTEGER,
+    licenceTime INTEGER,
+    deviceTime INTEGER
   )`,
 
   `CREATE TABLE Matter (

@@ -54,7 +54,7 @@ export default {
     invalid_code:
       'That code is incorrect or has expired. Check it and try again.',
     too_many_attempts: 'Too many incorrect codes. Send a new code to continue.',
-    too_many_requests: 'Too many tries. Wait a few minutes, then try again.',
+    too_many_requests: 'Too many tries. Try again later.',
     mail_unavailable:
       'The server could not send the e-mail. Try again in a few minutes.',
     invalid_licence_key:
@@ -86,6 +86,8 @@ export default {
 
   restoreFailed: 'Your sign-in could not be read.',
   signInFailed: 'Your sign-in could not be saved.',
+  unsavedWork:
+    'Some of your work is not saved yet. Save it before you sign out.',
   signOutFailed: 'You could not be signed out.',
   serverSaveFailed: 'The server’s address could not be saved.',
 };

@@ -13,9 +13,17 @@ import strings from 'localization/strings';
 import {showFailure, withFailureToast} from 'store/effects';
 import {selectLicenceRecord} from 'store/licence/selectors';
 import {licenceLoaded, licenceReceived} from 'store/licence/slice';
+import {getStorageContext} from 'store/matters/saga';
 import {selectMatters} from 'store/matters/slice';
+import {deleteMatter} from 'store/matters/storage';
+import {
+  selectHasWriteFailed,
+  writeRetryRequested,
+} from 'store/pendingWrites/slice';
+import {toastShown} from 'store/toast/slice';
 import {
   GUEST_WORKSPACE,
+  selectIsGuest,
   selectWorkspace,
   workspaceRequested,
 } from 'store/workspace/slice';
@@ -30,6 +38,8 @@ import {selectAccount, selectSession} from './selectors';
 import {
   accountDialogOpened,
   codeVerified,
+  guestSampleRemovalEnded,
+  guestSampleRemovalRequested,
   serverUrlChanged,
   signedIn,
   signedOut,
@@ -58,11 +68,16 @@ function* restoreSession() {
   );
 }
 
-/** The account's workspace starts without the sample, so keeping it means importing it there. */
+/** The guest's copy of the sample is removed in any case. Keeping it imports it for the account. */
 function* switchWorkspace(workspace) {
-  const hasTriedSample = (yield select(selectMatters)).some(
+  const sample = (yield select(selectMatters)).find(
     matter => matter.source === 'sample',
   );
+  const hasTriedSample = sample && (yield select(selectIsGuest));
+  if (hasTriedSample) {
+    yield put(guestSampleRemovalRequested(sample.id));
+    yield take(guestSampleRemovalEnded);
+  }
   yield put(workspaceRequested(workspace));
   const {payload: storedLicence} = yield take(licenceLoaded);
   const isFirstSignIn = storedLicence === null;
@@ -86,6 +101,14 @@ function* signIn({payload: {serverUrl, token, user, serverTime}}) {
 }
 
 function* signOut() {
+  // Markings and notes whose write failed exist only in the store, which signing out discards.
+  if (yield select(selectHasWriteFailed)) {
+    const button = {label: strings.common.save, action: writeRetryRequested()};
+    yield put(
+      toastShown({tone: 'error', message: strings.account.unsavedWork, button}),
+    );
+    return;
+  }
   const services = yield getContext('services');
   const account = yield select(selectAccount);
   const session = yield select(selectSession);
@@ -115,4 +138,13 @@ export function* accountSaga() {
     withFailureToast(storeServerUrl, serverSaveFailed),
   );
   yield call(restoreSession);
+}
+
+/** Runs in a workspace, whose database `accountSaga` cannot reach. */
+export function* guestSampleSaga() {
+  const {payload: matterId} = yield take(guestSampleRemovalRequested);
+  const context = yield call(getStorageContext);
+  // A fictional matter that stays behind is no reason to refuse a sign-in.
+  yield Promise.allSettled([deleteMatter(context, matterId)]);
+  yield put(guestSampleRemovalEnded());
 }

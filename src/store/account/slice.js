@@ -3,6 +3,12 @@ import {createAction, createSlice} from '@reduxjs/toolkit';
 /** Payload: `{serverUrl}` and the response of POST /auth/verify. */
 export const codeVerified = createAction('account/codeVerified');
 export const signOutRequested = createAction('account/signOutRequested');
+export const guestSampleRemovalRequested = createAction(
+  'account/guestSampleRemovalRequested',
+);
+export const guestSampleRemovalEnded = createAction(
+  'account/guestSampleRemovalEnded',
+);
 
 /** @typedef {{serverUrl: string, userId: string, email: string}} Account */
 
