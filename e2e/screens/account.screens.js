@@ -1,4 +1,5 @@
 import {TEST_CODE} from '../../dev/fakes/backend/testCredentials';
+import {DAY_MS} from '../../src/domain/licence';
 import {
   getLockToggle,
   getMatterCard,
@@ -8,8 +9,6 @@ import {
 } from '../support/lock';
 import {expect, test} from '../support/scenes';
 import {requestCode} from '../support/signIn';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const pressButton = (page, name) =>
   page.getByRole('button', {name, exact: true}).last().click();

@@ -10,7 +10,10 @@ export const getMatterCard = page =>
 /** Signs in and imports the bundle at `bundlePath`, staying on Matters. */
 export async function importMatter(app, bundlePath) {
   await app.signIn();
-  await app.openFile(bundlePath);
+  await app.pickFiles(
+    app.page.getByRole('button', {name: 'Import bundle file'}),
+    bundlePath,
+  );
   await app.page.getByRole('button', {name: 'Done'}).click();
 }
 

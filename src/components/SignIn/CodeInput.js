@@ -18,7 +18,10 @@ export function CodeInput({code, isInvalid, isDisabled, onChange, onSubmit}) {
             style={[
               styles.box,
               isInvalid && styles.invalidBox,
-              isFocused && index === activeIndex && styles.activeBox,
+              isFocused &&
+                !isDisabled &&
+                index === activeIndex &&
+                styles.activeBox,
               isDisabled && styles.disabledBox,
             ]}>
             <Text variant="title">{code[index]}</Text>

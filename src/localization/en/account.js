@@ -4,16 +4,16 @@ export default {
     'Every exhibit on your tablet. Find it, mark it and present it with no connection.',
   illustration: {
     goTo: 'C-41, 3',
-    heading: '3.    Status of sea trials',
+    heading: '3.\u2003Status of sea trials',
     firstParagraph:
-      '3.1    The Builder acknowledges receipt of the Buyer’s letter of 2 March 2022 and confirms that the dynamic positioning system was installed in accordance with the revised drawings.',
-    beforeHighlight: '3.2    Sea trials were suspended on the second day. ',
+      '3.1\u2003The Builder acknowledges receipt of the Buyer’s letter of 2 March 2022 and confirms that the dynamic positioning system was installed in accordance with the revised drawings.',
+    beforeHighlight: '3.2\u2003Sea trials were suspended on the second day. ',
     highlight:
       'The port thruster failed to hold station in conditions well within the contractual envelope',
     afterHighlight:
       ', and the class surveyor declined to sign the trial protocol.',
     beforeCircle:
-      '3.3    We do not expect to be in a position to tender the Vessel before',
+      '3.3\u2003We do not expect to be in a position to tender the Vessel before',
     fromCircle:
       '30 June 2022.  We ask that this be kept from the charterers until the cause has been established.',
   },

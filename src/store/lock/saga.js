@@ -13,6 +13,7 @@ import {findMatter, saveMatterLock} from 'database/matterRepository';
 import {isRelockDue, RELOCK_DELAY_MS} from 'domain/lock';
 import {getMatterKeyName} from 'domain/secretNames';
 import strings from 'localization/strings';
+import {importDismissed, selectBundleImport} from 'store/bundleImport/slice';
 import {appStateChanged, selectAppState} from 'store/device/slice';
 import {selectDisplay} from 'store/display/slice';
 import {callRepository, waitUntil, withFailureToast} from 'store/effects';
@@ -53,6 +54,17 @@ const selectIsUnlockedInBackground = state =>
   selectHasLock(state) &&
   !selectIsMatterLocked(state);
 
+/** The toast and the list of an update's changes would otherwise reappear over Matters. */
+function* relockOpenMatter() {
+  const matterId = yield select(selectMatterId);
+  yield put(matterRelocked(matterId));
+  yield put(toastCleared());
+  const {status, summary} = yield select(selectBundleImport);
+  if (status === 'succeeded' && summary.matterId === matterId) {
+    yield put(importDismissed());
+  }
+}
+
 /** Timers stop while the app is suspended, so the clocks are also read when it returns. */
 function* relockAfterBackground() {
   while (true) {
@@ -64,8 +76,7 @@ function* relockAfterBackground() {
       isActive: call(waitUntil, selectIsActive),
     });
     if (hasTimedOut || isRelockDue(start, readClocks())) {
-      yield put(matterRelocked(yield select(selectMatterId)));
-      yield put(toastCleared());
+      yield call(relockOpenMatter);
     }
     yield put(relockTimerStopped());
   }

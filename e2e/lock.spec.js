@@ -1,0 +1,74 @@
+import {EDITABLE_MATTER} from '../dev/sample/matters.mjs';
+import {expect, test} from './support/fixtures';
+import {
+  getLockToggle,
+  getMatterCard,
+  importLockedMatter,
+  spendTimeInBackground,
+} from './support/lock';
+import {openPage, submitGoTo, waitForPage} from './support/viewer';
+
+const getLockHeading = page =>
+  page.getByRole('heading', {name: 'This matter is locked'});
+
+test.beforeEach(({app, demoBundles}) =>
+  importLockedMatter(app, demoBundles.editable),
+);
+
+test('a re-locked matter leaves no page, menu or toast on screen', async ({
+  app,
+  page,
+}) => {
+  await getMatterCard(page).click();
+  await submitGoTo(page, 'C-41, 9');
+  await waitForPage(page, 'C-41, page 5');
+  await page.getByRole('button', {name: 'More actions'}).click();
+
+  await spendTimeInBackground(app, 60000);
+
+  await expect(getLockHeading(page)).toBeVisible();
+  await expect(page.locator('body')).not.toContainText('C-41');
+  await expect(page.locator('img, [role=menu], [role=alert]')).toHaveCount(0);
+});
+
+test('unlocking returns to the same page', async ({app, page}) => {
+  await getMatterCard(page).click();
+  await openPage(page, 'C-41', 3);
+  await spendTimeInBackground(app, 60000);
+
+  await page.getByRole('button', {name: 'Unlock'}).click();
+
+  await waitForPage(page, 'C-41, page 3');
+});
+
+test('a link that launches the app respects the lock', async ({app, page}) => {
+  await app.setDeviceOptions({
+    authenticationResult: 'AUTHENTICATION_LOCKED_OUT',
+  });
+
+  await app.reload({
+    link: `app://matter/${EDITABLE_MATTER.id}/exhibit/C-41?page=3`,
+  });
+
+  await expect(page.getByText('Too many tries.')).toBeVisible();
+  await expect(getMatterCard(page)).toBeVisible();
+});
+
+test('Settings disables the lock and explains why when nothing is enrolled', async ({
+  app,
+  page,
+}) => {
+  await getLockToggle(page).click();
+  await expect(getLockToggle(page)).not.toBeChecked();
+  await app.callService('keychain', 'setBiometryType', null);
+  await spendTimeInBackground(app, 0);
+
+  await page.getByRole('button', {name: 'Settings'}).click();
+
+  await expect(
+    page.getByRole('switch', {name: 'Lock with fingerprint or face'}),
+  ).toBeDisabled();
+  await expect(
+    page.getByText('first set up a fingerprint or face'),
+  ).toBeVisible();
+});
