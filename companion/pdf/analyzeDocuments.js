@@ -26,6 +26,8 @@ function describeFailure(failure) {
 export function createWorkerPool() {
   return new Tinypool({
     filename: new URL('./analyzePdf.js', import.meta.url).href,
+    // The threads need none of the parent's Node options, such as a module loader.
+    execArgv: [],
     minThreads: 1,
     maxThreads: availableParallelism(),
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
