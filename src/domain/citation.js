@@ -1,7 +1,7 @@
 export {findCitations} from './citation/findCitations.js';
 export {parseGoTo} from './citation/goTo.js';
 export {
+  createCitationContent,
   formatCitation,
-  formatCitationLink,
   parseCitationLink,
 } from './citation/link.js';

@@ -24,14 +24,20 @@ export function formatByteSize(byteCount) {
   return `${Math.ceil(byteCount / 1e3)} KB`;
 }
 
-/** Formats `date` (YYYY-MM-DD, YYYY-MM, YYYY or null) to its own precision, the same in every time zone. */
-export function formatExhibitDate(date, {isShort = false} = {}) {
-  if (!date) {
-    return 'Undated';
-  }
+/** Splits `date` (YYYY-MM-DD, YYYY-MM or YYYY) into the parts that it has, the same in every time zone. */
+export function getDateParts(date, {isShort = false} = {}) {
   const [year, month, day] = date.split('-').map(Number);
   const monthName =
     month && format(new Date(2000, month - 1, 15), isShort ? 'MMM' : 'MMMM');
+  return {year, monthName, day};
+}
+
+/** Formats `date`, which may be null, to its own precision. `options` are those of `getDateParts`. */
+export function formatExhibitDate(date, options) {
+  if (!date) {
+    return 'Undated';
+  }
+  const {year, monthName, day} = getDateParts(date, options);
   return [day, monthName, year].filter(Boolean).join(' ');
 }
 

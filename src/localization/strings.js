@@ -1,6 +1,8 @@
 import account from './en/account';
 import app from './en/app';
 import bundleImport from './en/bundleImport';
+import chronology from './en/chronology';
+import citations from './en/citations';
 import clock from './en/clock';
 import common from './en/common';
 import hearingList from './en/hearingList';
@@ -18,6 +20,8 @@ export default {
   account,
   app,
   bundleImport,
+  chronology,
+  citations,
   clock,
   common,
   hearingList,

@@ -1,9 +1,11 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import account from './account/slice';
 import bundleImport from './bundleImport/slice';
+import citations from './citations/slice';
 import clock from './clock/slice';
 import device from './device/slice';
 import display from './display/slice';
+import externalLink from './externalLink/slice';
 import incomingBundle from './incomingBundle/slice';
 import lateDocuments from './lateDocuments/slice';
 import hearingList from './hearingList/slice';
@@ -28,6 +30,7 @@ const appReducers = {
   account,
   device,
   display,
+  externalLink,
   incomingBundle,
   stylus,
   toast,
@@ -46,6 +49,7 @@ const workspaceReducers = {
 
 /** State that is discarded when a matter opens or closes. */
 const matterReducers = {
+  citations,
   clock,
   hearingList,
   layout,

@@ -1,8 +1,10 @@
 import {all, call} from 'redux-saga/effects';
 import {accountSaga, guestSampleSaga} from './account/saga';
 import {bundleImportSaga} from './bundleImport/saga';
+import {citationsSaga} from './citations/saga';
 import {clockSaga} from './clock/saga';
 import {deviceSaga} from './device/saga';
+import {externalLinkSaga, linkReceiverSaga} from './externalLink/saga';
 import {hearingListSaga} from './hearingList/saga';
 import {keyboardSaga} from './keyboard/saga';
 import {licenceSaga} from './licence/saga';
@@ -43,6 +45,8 @@ const workspaceSagas = [
   clockSaga,
   keyboardSaga,
   lastMatterSaga,
+  externalLinkSaga,
+  citationsSaga,
   markupSaga,
   pageWordsSaga,
   pendingWritesSaga,
@@ -52,6 +56,7 @@ export function* rootSaga() {
   yield all([
     call(watchWorkspace, workspaceSagas),
     call(deviceSaga),
+    call(linkReceiverSaga),
     call(openedFilesSaga),
     call(pageCacheSaga),
     call(stylusSaga),

@@ -22,6 +22,8 @@ export const colors = Object.freeze({
   errorBackground: '#FCE9EC',
   info: '#1B4A80',
   infoBackground: '#E3ECF7',
+  link: '#1A62C4',
+  linkFill: 'rgba(26, 98, 196, 0.12)',
   textMatch: '#FFE98A',
   scrim: 'rgba(2, 21, 38, 0.6)',
   borderOnDark: 'rgba(255, 255, 255, 0.4)',

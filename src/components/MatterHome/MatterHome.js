@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Files from 'lucide-react-native/icons/files';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -8,6 +9,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Backdrop} from 'common/Backdrop/Backdrop';
 import {Rail} from 'common/Rail/Rail';
 import {RailItem} from 'common/Rail/RailItem';
+import {Chronology} from 'components/Chronology/Chronology';
 import {ClockRailItem} from 'components/Clock/ClockRailItem';
 import {DisplayChannelProvider} from 'components/Display/DisplayChannel';
 import {Exhibits} from 'components/Exhibits/Exhibits';
@@ -32,6 +34,7 @@ import styles from './styles';
 const TABS = [
   {name: 'exhibits', icon: Files, panel: Exhibits},
   {name: 'hearingList', icon: ListOrdered, panel: HearingListPanel},
+  {name: 'chronology', icon: CalendarDays, panel: Chronology},
 ];
 
 function MatterRail() {

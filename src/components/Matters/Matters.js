@@ -9,6 +9,7 @@ import {LoadingState} from 'common/LoadingState/LoadingState';
 import {SignInNeededBanner} from 'components/Account/SignInNeededBanner';
 import {HomeLayout} from 'components/HomeLayout/HomeLayout';
 import {LicenceBanner} from 'components/Licence/LicenceBanner';
+import {useReturnOnLink} from 'hooks/useReturnOnLink';
 import strings from 'localization/strings';
 import {Routes} from 'navigation/routes';
 import {
@@ -80,6 +81,7 @@ function MattersContent({matters}) {
 }
 
 export function Matters() {
+  useReturnOnLink();
   const matters = useSelector(selectMatters);
   return (
     <HomeLayout

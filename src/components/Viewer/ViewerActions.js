@@ -5,6 +5,10 @@ import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from 'common/IconButton/IconButton';
 import {MenuButton} from 'common/Menu/MenuButton';
 import {useRemoveDocumentAction} from 'components/AddDocuments/useRemoveDocumentAction';
+import {
+  useCopyCitationAction,
+  useRecognizeCitationsAction,
+} from 'components/Citations/useCitationActions';
 import {useAddStopAction} from 'components/HearingList/useAddStopAction';
 import {useShownTodayAction} from 'components/Presenter/ShownTodaySheet';
 import strings from 'localization/strings';
@@ -32,9 +36,12 @@ function usePageActions() {
 /** Each action is a MenuItem, or falsy where it does not apply. */
 export function ViewerActions({isCollapsed}) {
   // Buttons where there is room: note, copy citation, add stop, share.
-  const buttonActions = [useAddStopAction()].filter(Boolean);
+  const buttonActions = [useCopyCitationAction(), useAddStopAction()].filter(
+    Boolean,
+  );
   const menuActions = [
     ...usePageActions(),
+    useRecognizeCitationsAction(),
     useShownTodayAction(),
     useRemoveDocumentAction(),
   ];

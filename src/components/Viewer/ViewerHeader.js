@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {Text} from 'common/Text/Text';
+import {CitationDragSource} from 'components/Citations/CitationDragSource';
 import {ExhibitStatus} from 'components/Exhibits/ExhibitStatus';
 import {GoTo} from 'components/GoTo/GoTo';
 import {useWindowLayout} from 'hooks/useWindowLayout';
@@ -14,23 +15,25 @@ const MIN_WIDTH_FOR_BUTTONS = 740;
 
 function ExhibitHeading({exhibit, page, style}) {
   return (
-    <View style={style} testID="viewer-heading">
-      <Text numberOfLines={1} role="heading" weight="semibold">
-        {strings.viewer.exhibitTitle(exhibit)}
-      </Text>
-      <View style={styles.subtitle}>
-        <Text
-          color={colors.secondaryText}
-          ellipsizeMode="head"
-          numberOfLines={1}
-          style={styles.position}
-          variant="caption">
-          {formatExhibitDate(exhibit.date)} ·{' '}
-          {strings.viewer.pagePosition(page, exhibit.pageCount)}
+    <CitationDragSource exhibit={exhibit} page={page} style={style}>
+      <View testID="viewer-heading">
+        <Text numberOfLines={1} role="heading" weight="semibold">
+          {strings.viewer.exhibitTitle(exhibit)}
         </Text>
-        <ExhibitStatus exhibit={exhibit} />
+        <View style={styles.subtitle}>
+          <Text
+            color={colors.secondaryText}
+            ellipsizeMode="head"
+            numberOfLines={1}
+            style={styles.position}
+            variant="caption">
+            {formatExhibitDate(exhibit.date)} ·{' '}
+            {strings.viewer.pagePosition(page, exhibit.pageCount)}
+          </Text>
+          <ExhibitStatus exhibit={exhibit} />
+        </View>
       </View>
-    </View>
+    </CitationDragSource>
   );
 }
 

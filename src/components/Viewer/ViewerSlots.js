@@ -1,4 +1,7 @@
 import {useSelector} from 'react-redux';
+import {CitationLinks} from 'components/Citations/CitationLinks';
+import {CitedIn} from 'components/Citations/CitedIn';
+import {RecognitionBar} from 'components/Citations/RecognitionBar';
 import {ClockSheet} from 'components/Clock/ClockSheet';
 import {StopNavigation} from 'components/HearingList/StopNavigation';
 import {StopNoteDialog} from 'components/HearingList/StopNoteDialog';
@@ -16,6 +19,7 @@ import {selectOpenSheet} from 'store/layout/slice';
 export function ViewerPageLayers() {
   return (
     <>
+      <CitationLinks />
       <PresenterLayers />
     </>
   );
@@ -31,6 +35,7 @@ export function ViewerBars() {
   return (
     <>
       <PresenterBar />
+      <RecognitionBar />
     </>
   );
 }
@@ -42,7 +47,12 @@ export function ViewerPrimaryAction() {
 
 /** Beside Back, at the right of the page strip. */
 export function ViewerFooterActions() {
-  return <StopNavigation />;
+  return (
+    <>
+      <CitedIn />
+      <StopNavigation />
+    </>
+  );
 }
 
 /** Bottom sheets and dialogs. */

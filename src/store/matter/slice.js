@@ -1,6 +1,6 @@
 import {createAction, createSlice} from '@reduxjs/toolkit';
 
-/** Payload: `{matterId, target?}`. `target` is `{label, page}`, from a citation link. */
+/** Payload: `{matterId, target?}`. `target` is that of `openLinkTarget`, from a citation link. */
 export const matterOpenRequested = createAction('matter/openRequested');
 
 /** Reloads the open matter, its parties and its exhibits after they changed in the database. */

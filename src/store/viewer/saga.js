@@ -112,20 +112,32 @@ function* loadSavedState(matterId) {
   }
 }
 
+function selectLinkedExhibit(state, {label, exhibitId}) {
+  return (
+    selectExhibitsByLabel(state).get(label) ??
+    selectExhibitById(state, exhibitId)
+  );
+}
+
+/** Opens the `target` of an app:// link: `{label, page}`, or `{exhibitId, page}` for a brief. */
+export function* openLinkTarget(target) {
+  const exhibit = yield select(selectLinkedExhibit, target);
+  const cause = NavigationCause.EXTERNAL_LINK;
+  yield put(pageRequested({exhibitId: exhibit?.id, page: target.page, cause}));
+}
+
 function* restoreViewer({payload: {matter, target}}) {
   const [position, rotations] = yield call(loadSavedState, matter.id);
   if (matter.id !== (yield select(selectMatterId))) {
     return;
   }
   yield put(rotationsChanged(rotations ?? {}));
-  const hasTarget = (yield select(selectExhibitsByLabel)).has(target?.label);
+  const hasTarget = target && (yield select(selectLinkedExhibit, target));
   if (!(yield select(selectLocation)) && (position || !hasTarget)) {
     yield call(restorePosition, position);
   }
   if (target) {
-    yield put(
-      labelRequested({...target, cause: NavigationCause.EXTERNAL_LINK}),
-    );
+    yield call(openLinkTarget, target);
   }
 }
 

@@ -1,0 +1,13 @@
+import {createCitationContent} from 'domain/citation';
+import {useServices} from 'hooks/useServices';
+
+/** A long press on `children` drags the citation of `page` into another app. */
+export function CitationDragSource({exhibit, page, style, children}) {
+  const {CitationDragView} = useServices();
+  const {text, html, url} = createCitationContent(exhibit, page);
+  return (
+    <CitationDragView html={html} style={style} text={text} url={url}>
+      {children}
+    </CitationDragView>
+  );
+}
