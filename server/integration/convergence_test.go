@@ -52,6 +52,9 @@ type replica struct {
 
 // syncWithRetries sends each attempt to a random instance, and discards a fifth of the replies.
 func (r *replica) syncWithRetries(changes ...openapi.RecordChange) (response openapi.SyncResponse, isSuccessful bool) {
+	if r.t.Failed() {
+		return response, false
+	}
 	var err error
 	for deadline := time.Now().Add(waitTimeout); time.Now().Before(deadline); time.Sleep(pollInterval) {
 		r.tablet.BaseURL = r.instanceURLs[r.random.IntN(2)].Load().(string)

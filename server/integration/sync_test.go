@@ -254,6 +254,17 @@ func TestCursorAheadOfServerRestartsFromFirstRecord(t *testing.T) {
 	assert.Equal(t, f.pullPage(0), f.pullPage(1000))
 }
 
+// The restore procedure in docs/server.md moves the revision past every tablet's cursor.
+func TestCursorFromBeforeRestoreReceivesNewChanges(t *testing.T) {
+	const cursorBeforeRestore = 2
+	f := newSyncFixture(t)
+	require.NoError(t, f.db.ORM.Exec("UPDATE matters SET sync_revision = (extract(epoch FROM now()) * 1000)::bigint").Error)
+
+	f.pushChanges(f.alice, newChanges("a", 3, "text")...)
+
+	assert.Len(t, f.pullPage(cursorBeforeRestore).Records, 3)
+}
+
 func TestNewBundleRevisionKeepsRecordsAndCursor(t *testing.T) {
 	f := newSyncFixture(t)
 	f.pushChanges(f.alice, newChange("a", 10, "text"))
