@@ -29,7 +29,7 @@ const NATIVE_LIBRARIES = {
 };
 
 const SERVICE_ADAPTERS = {
-  regex: '^services/(?!(errorCodes|abortSignal)$)',
+  regex: '^services/(?!(errorCodes|abortSignal|fileUri)$)',
   message: 'Get services from useServices or the saga context.',
 };
 

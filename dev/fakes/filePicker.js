@@ -1,5 +1,11 @@
 import {getFilePath, getFileUri} from 'services/fileUri';
 
+/** Names a file as Android does: the app can copy it, but has no path for it. */
+export const getContentUri = path =>
+  getFileUri(path).replace(/^file:/, 'content:');
+
+const getSourcePath = uri => getFilePath(uri.replace(/^content:/, 'file:'));
+
 /**
  * @param showPicker `{accept, multiple}` → paths. It is called when no selection is queued; the
  *   default is a user who cancels.
@@ -12,7 +18,7 @@ export function createFakeFilePicker({
   const queuedSelections = [];
 
   async function describeFile(uri) {
-    const path = getFilePath(uri);
+    const path = getSourcePath(uri);
     return {
       uri,
       name: path.split('/').at(-1),
@@ -31,7 +37,7 @@ export function createFakeFilePicker({
       (await pickFiles({accept: '.adduce', multiple: false}))[0] ?? null,
     pickPdfFiles: () => pickFiles({accept: '.pdf', multiple: true}),
     async copyFile(file, destinationPath) {
-      const sourcePath = getFilePath(file.uri);
+      const sourcePath = getSourcePath(file.uri);
       fileSystem.allocateSpace(await driver.getFileSize(sourcePath));
       await driver.copyFile(sourcePath, destinationPath);
     },

@@ -4,8 +4,8 @@ import {listExhibits} from 'database/exhibitRepository';
 import {migrateDatabase} from 'database/migrate';
 import {buildInserts} from 'database/statements';
 import {getSyncKeyName} from 'domain/secretNames';
-import {getFileUri} from 'services/fileUri';
 import {importBundle} from 'store/bundleImport/pipeline/importBundle';
+import {getContentUri} from '../fakes/filePicker';
 import {createTestServices} from './createTestServices';
 import {getTestExhibitId, MATTER_ID, PASSPHRASE} from './testBundles';
 
@@ -100,11 +100,14 @@ export async function createTestWorkspace(services = createTestServices()) {
     ...createWorkWriter(database),
     context,
     database,
-    /** Imports `path` as a picked file. By default it answers with the test passphrase. */
+    /** Imports `path` as Android's picker gives it. By default it answers with the test passphrase. */
     importFile: async (path, callbacks, importContext = context) =>
       importBundle(
         importContext,
-        {source: 'file', file: await filePicker.describeFile(getFileUri(path))},
+        {
+          source: 'file',
+          file: await filePicker.describeFile(getContentUri(path)),
+        },
         {
           requestPassphrase: ({isRetry}) => (isRetry ? null : PASSPHRASE),
           ...callbacks,

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {findMatter, listMatters} from 'database/matterRepository';
 import {BUNDLE_LIMITS} from 'domain/manifest';
+import {getFileUri} from 'services/fileUri';
 import {createTestWorkspace} from '../../../../dev/testing/createTestWorkspace';
 import {
   getTestExhibitId,
@@ -99,6 +100,18 @@ describe('a new matter', () => {
 
     expect(readBytes.mock.calls).toEqual([[expect.any(String), 0, 256]]);
     expect(readText).not.toHaveBeenCalledWith(expect.stringMatching(/pdf$/));
+  });
+
+  test('reads a file that has a path in place, and leaves it there', async () => {
+    const {filePicker, fileSystem} = tablet.services;
+    const copyFile = jest.spyOn(filePicker, 'copyFile');
+    const path = await writeTestBundle();
+    const file = await filePicker.describeFile(getFileUri(path));
+
+    await importBundle(tablet.context, {source: 'file', file});
+
+    expect(copyFile).not.toHaveBeenCalled();
+    expect(await fileSystem.exists(path)).toBe(true);
   });
 
   test('runs simultaneous imports one after the other', async () => {
@@ -259,7 +272,7 @@ describe('limits', () => {
   const importFileOfSize = size =>
     importBundle(tablet.context, {
       source: 'file',
-      file: {uri: 'file:///never-read', name: 'large.adduce', size},
+      file: {uri: 'content://never-read', name: 'large.adduce', size},
     });
 
   test('refuses a file over the size limit before copying it', async () => {

@@ -5,6 +5,7 @@ import {
 } from 'domain/manifest';
 import {getManifestDocuments} from 'domain/revision';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
+import {getFilePath, isFileUri} from 'services/fileUri';
 import {decryptBundle, isEncryptedFile} from './decryptBundle';
 import {ImportError, ImportErrorCode} from './errors';
 import {assertFreeSpace, assertSizeLimit} from './limits';
@@ -16,12 +17,16 @@ const STAGED_COPY_COUNT = 2;
 const isUnsafeEntryName = name =>
   /^([/\\]|[a-z]:)/i.test(name) || name.split(/[/\\]/).includes('..');
 
+/** Returns the path at which the bundle can be read without a copy. Android's content URIs have none. */
+function getLocalPath({path, file}) {
+  return file && isFileUri(file.uri) ? getFilePath(file.uri) : path;
+}
+
 async function copyIntoStaging(job, {file, source}) {
   const {filePicker, fileSystem} = job.services;
   const size = file?.size ?? 0;
   assertSizeLimit(size, BUNDLE_LIMITS.bundleBytes);
   await assertFreeSpace(fileSystem, STAGED_COPY_COUNT * size);
-  startStep(job, 'read', 0);
   const path = `${job.directory}/bundle`;
   await (source === 'sample'
     ? fileSystem.copySampleBundle(path)
@@ -38,7 +43,9 @@ export async function removeStagedCopy(job, path) {
 
 async function prepareArchive(job, request) {
   const {fileSystem} = job.services;
-  const path = request.path ?? (await copyIntoStaging(job, request));
+  startStep(job, 'read', 0);
+  const localPath = getLocalPath(request);
+  const path = localPath ?? (await copyIntoStaging(job, request));
   const byteCount = await fileSystem.getFileSize(path);
   if (byteCount === 0) {
     throw new ImportError(ImportErrorCode.EMPTY_FILE);
@@ -49,7 +56,7 @@ async function prepareArchive(job, request) {
   }
   await assertFreeSpace(
     fileSystem,
-    request.path ? STAGED_COPY_COUNT * byteCount : byteCount,
+    localPath ? STAGED_COPY_COUNT * byteCount : byteCount,
   );
   const archivePath = `${job.directory}/decrypted`;
   await decryptBundle(job, path, archivePath);
