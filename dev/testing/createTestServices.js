@@ -5,6 +5,7 @@ import {createCrypto} from 'services/crypto';
 import {createFakeArchive} from '../fakes/archive';
 import {createSharedFakes} from '../fakes/createSharedFakes';
 import {createFakeDatabase} from '../fakes/database';
+import {createFakeBattery} from '../fakes/deviceState';
 import {createFakeFileSystem} from '../fakes/fileSystem';
 import {createMemoryStorage} from '../fakes/memoryStorage';
 import {createDiskDriver} from '../fakes/node/diskDriver';
@@ -33,6 +34,9 @@ export function createTestServices({server, ...overrides} = {}) {
     driver,
     createWorker: createNodeOcrWorker,
   });
+  // A low battery pauses background text recognition until a test raises the level.
+  const battery = createFakeBattery();
+  battery.setLevel(0.1);
   registerCleanup(async () => {
     await pdfReader.closeDocuments();
     await textRecognizer.terminate();
@@ -46,6 +50,7 @@ export function createTestServices({server, ...overrides} = {}) {
       server,
       storage: createMemoryStorage(),
     }),
+    battery,
     database,
     fileSystem,
     pdfReader,

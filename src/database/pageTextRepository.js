@@ -1,3 +1,4 @@
+import {getIndexText} from 'domain/search/tokens';
 import {buildInserts} from './statements';
 
 /**
@@ -6,6 +7,19 @@ import {buildInserts} from './statements';
  */
 const STAGED_PREFIX = 'staged:';
 const IS_STAGED = `exhibitId GLOB '${STAGED_PREFIX}*'`;
+const PUBLISHED_EXHIBIT_ID = `substr(exhibitId, ${STAGED_PREFIX.length + 1})`;
+
+/** Removes the tokens of deleted text, which FTS4 keeps until it merges its segments. */
+export const INDEX_MERGE_IF_CHANGED = [
+  "INSERT INTO PageSearch (PageSearch) SELECT 'optimize' WHERE changes() > 0",
+  [],
+];
+
+/** Returns the `indexText` column for `text`. */
+export function getIndexColumn(text) {
+  const indexText = getIndexText(text);
+  return indexText === text ? null : indexText;
+}
 
 /** @param {{exhibitId, documentSha256, page, text, needsOcr}[]} pages */
 export function buildStagedPageTextInserts(pages) {
@@ -16,14 +30,22 @@ export function buildStagedPageTextInserts(pages) {
       matterId: '',
       exhibitId: STAGED_PREFIX + page.exhibitId,
       source: 'embedded',
+      indexText: getIndexColumn(page.text),
     })),
   );
 }
 
+/** Makes the staged pages searchable, and queues those that need recognition. */
 export function buildStagedPageTextPublication(matterId) {
   return [
     [
-      `UPDATE PageText SET matterId = ?, exhibitId = substr(exhibitId, ${STAGED_PREFIX.length + 1})
+      `INSERT INTO OcrPage (pageTextId, matterId, exhibitId, documentSha256, page, state)
+       SELECT id, ?, ${PUBLISHED_EXHIBIT_ID}, documentSha256, page, 'pending'
+       FROM PageText WHERE ${IS_STAGED} AND needsOcr`,
+      [matterId],
+    ],
+    [
+      `UPDATE PageText SET matterId = ?, exhibitId = ${PUBLISHED_EXHIBIT_ID}
        WHERE ${IS_STAGED}`,
       [matterId],
     ],
@@ -31,7 +53,7 @@ export function buildStagedPageTextPublication(matterId) {
 }
 
 export function buildStagedPageTextDeletion() {
-  return [[`DELETE FROM PageText WHERE ${IS_STAGED}`, []]];
+  return [[`DELETE FROM PageText WHERE ${IS_STAGED}`, []], INDEX_MERGE_IF_CHANGED];
 }
 
 /** Deletes an exhibit's text, unless its Exhibit row still has the document that the text is from. */

@@ -2,16 +2,24 @@
 const MIN_READABLE_CHARACTER_COUNT = 200;
 const MIN_READABLE_CHARACTER_RATIO = 0.4;
 
-/**
- * Decides from a page's embedded `text` whether the page needs text recognition: it has no
- * more than a stamp, or mostly symbols, as a font without a Unicode mapping produces.
- */
-export function needsOcr(text) {
+export function countReadableCharacters(text) {
+  return text.replace(/[^\p{L}\p{M}\p{N}]+/gu, '').length;
+}
+
+/** Whether `text` is mostly symbols, as a font without a Unicode mapping produces. */
+export function isGarbled(text) {
   const visibleText = text.replace(/[\s._-]+/g, '');
-  const readableCount = visibleText.replace(/[^\p{L}\p{M}\p{N}]+/gu, '').length;
   return (
-    readableCount < MIN_READABLE_CHARACTER_COUNT ||
-    readableCount < visibleText.length * MIN_READABLE_CHARACTER_RATIO
+    countReadableCharacters(visibleText) <
+    visibleText.length * MIN_READABLE_CHARACTER_RATIO
+  );
+}
+
+/** Whether a page needs text recognition: its embedded `text` is garbled, or no more than a stamp. */
+export function needsOcr(text) {
+  return (
+    countReadableCharacters(text) < MIN_READABLE_CHARACTER_COUNT ||
+    isGarbled(text)
   );
 }
 

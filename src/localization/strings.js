@@ -12,6 +12,8 @@ import markup from './en/markup';
 import lateDocuments from './en/lateDocuments';
 import matter from './en/matter';
 import matters from './en/matters';
+import ocr from './en/ocr';
+import search from './en/search';
 import settings from './en/settings';
 import presenter from './en/presenter';
 import viewer from './en/viewer';
@@ -31,6 +33,8 @@ export default {
   lateDocuments,
   matter,
   matters,
+  ocr,
+  search,
   settings,
   presenter,
   viewer,

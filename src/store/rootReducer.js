@@ -15,11 +15,13 @@ import lock from './lock/slice';
 import markup from './markup/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
 import matters from './matters/slice';
+import ocr from './ocr/slice';
 import pageWords from './pageWords/slice';
 import pendingWrites from './pendingWrites/slice';
 import {followViewer} from './presentation/followViewer';
 import presentation from './presentation/slice';
 import shownPages from './shownPages/slice';
+import search from './search/slice';
 import stylus from './stylus/slice';
 import toast from './toast/slice';
 import viewer from './viewer/slice';
@@ -44,6 +46,7 @@ const workspaceReducers = {
   lock,
   lateDocuments,
   matters,
+  ocr,
   pendingWrites,
 };
 
@@ -56,6 +59,7 @@ const matterReducers = {
   markup,
   matter,
   pageWords,
+  search,
   presentation,
   shownPages,
   viewer,

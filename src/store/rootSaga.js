@@ -14,11 +14,13 @@ import {incomingBundleSaga, openedFilesSaga} from './incomingBundle/saga';
 import {lateDocumentsSaga} from './lateDocuments/saga';
 import {matterSaga} from './matter/saga';
 import {mattersSaga} from './matters/saga';
+import {ocrSaga} from './ocr/saga';
 import {pageCacheSaga} from './pageCache/saga';
 import {pageWordsSaga} from './pageWords/saga';
 import {pendingWritesSaga} from './pendingWrites/saga';
 import {presentationSaga} from './presentation/saga';
 import {shownPagesSaga} from './shownPages/saga';
+import {searchSaga} from './search/saga';
 import {stylusSaga} from './stylus/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
 import {viewerSaga} from './viewer/saga';
@@ -49,6 +51,8 @@ const workspaceSagas = [
   citationsSaga,
   markupSaga,
   pageWordsSaga,
+  ocrSaga,
+  searchSaga,
   pendingWritesSaga,
 ];
 

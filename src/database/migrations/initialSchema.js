@@ -74,20 +74,47 @@ export const initialSchema = [
     PRIMARY KEY (exhibitId, documentSha256)
   )`,
 
+  // The pages of a document have consecutive ids. indexText is NULL where it would equal text.
   `CREATE TABLE PageText (
     id INTEGER PRIMARY KEY,
     matterId TEXT NOT NULL,
     exhibitId TEXT NOT NULL,
     documentSha256 TEXT NOT NULL,
     page INTEGER NOT NULL,
-    text TEXT NOT NULL,
     source TEXT NOT NULL CHECK (source IN ('embedded', 'ocr')),
-    needsOcr INTEGER NOT NULL
+    needsOcr INTEGER NOT NULL,
+    text TEXT NOT NULL,
+    indexText TEXT
   )`,
   'CREATE UNIQUE INDEX PageTextByPage ON PageText (exhibitId, page)',
 
+  // The full-text index. It stores no text, and reads a row's old tokens from the view to remove
+  // them, so the deleting triggers run BEFORE the change.
+  `CREATE VIEW PageSearchContent AS
+    SELECT id AS rowid, COALESCE(indexText, text) AS text FROM PageText`,
+  `CREATE VIRTUAL TABLE PageSearch USING fts4(
+    text, content="PageSearchContent", tokenize=unicode61, prefix="2,3", matchinfo=fts3
+  )`,
+  `CREATE TRIGGER PageTextAfterInsert AFTER INSERT ON PageText BEGIN
+    INSERT INTO PageSearch (docid, text) VALUES (new.id, COALESCE(new.indexText, new.text));
+  END`,
+  `CREATE TRIGGER PageTextBeforeUpdate BEFORE UPDATE OF text ON PageText BEGIN
+    DELETE FROM PageSearch WHERE docid = old.id;
+  END`,
+  `CREATE TRIGGER PageTextAfterUpdate AFTER UPDATE OF text ON PageText BEGIN
+    INSERT INTO PageSearch (docid, text) VALUES (new.id, COALESCE(new.indexText, new.text));
+  END`,
+  `CREATE TRIGGER PageTextBeforeDelete BEFORE DELETE ON PageText BEGIN
+    DELETE FROM PageSearch WHERE docid = old.id;
+    DELETE FROM OcrPage WHERE pageTextId = old.id;
+  END`,
+  // FTS4 keeps the tokens of deleted rows until it merges its segments.
+  `CREATE TRIGGER MatterAfterDelete AFTER DELETE ON Matter BEGIN
+    INSERT INTO PageSearch (PageSearch) VALUES ('optimize');
+  END`,
+
   // One row for each PageText row that needs recognition. While the page's source is 'ocr',
-  // wordsJson holds its word boxes and embeddedText the text that they replaced.
+  // wordsJson holds its word boxes, and the embedded columns the text that they replaced.
   `CREATE TABLE OcrPage (
     pageTextId INTEGER PRIMARY KEY,
     matterId TEXT NOT NULL,
@@ -97,9 +124,10 @@ export const initialSchema = [
     state TEXT NOT NULL CHECK (state IN ('pending', 'done', 'failed', 'cleared')),
     startCount INTEGER NOT NULL DEFAULT 0,
     embeddedText TEXT,
+    embeddedIndexText TEXT,
     wordsJson TEXT
   )`,
-  'CREATE INDEX OcrPageByMatter ON OcrPage (matterId, state)',
+  'CREATE INDEX OcrPageByState ON OcrPage (state, matterId)',
   'CREATE INDEX OcrPageByExhibit ON OcrPage (exhibitId, state, page)',
 
   // rect is a JSON array with one rectangle for each line of the citation.

@@ -109,7 +109,8 @@ export function createImageCache({services, getPageSize, maxPixelCount}) {
   /**
    * Leases the image for `request`. Its file exists until `release()`. Releasing the last lease
    * before the render starts drops the request, and `promise` rejects with CANCELLED.
-   * @returns {{promise: Promise<{uri: string, path: string, width: number, height: number}>, release: Function}}
+   * `discard()` releases an image that is needed once, and removes it unless it has another lease.
+   * @returns {{promise: Promise<{uri: string, path: string, width: number, height: number}>, release: Function, discard: Function}}
    */
   function acquireImage(request, priority) {
     const key = getRequestKey(request);
@@ -121,15 +122,23 @@ export function createImageCache({services, getPageSize, maxPixelCount}) {
     if (!entry.isStarted) {
       runInOrder(renderNext);
     }
-    return {
-      promise: entry.promise,
-      release() {
-        entry.leases.delete(lease);
-        if (!entry.leases.size && !entry.isStarted) {
-          cancelEntry(entry);
-        }
-      },
-    };
+
+    function release() {
+      entry.leases.delete(lease);
+      if (!entry.leases.size && !entry.isStarted) {
+        cancelEntry(entry);
+      }
+    }
+
+    async function discard() {
+      release();
+      if (!entry.leases.size && entry.image) {
+        removeEntry(entry);
+        await fileSystem.remove(entry.image.path);
+      }
+    }
+
+    return {promise: entry.promise, release, discard};
   }
 
   return {

@@ -1,0 +1,104 @@
+import {getRangeRects, joinWords} from '../pageText.js';
+import {joinBrokenWords, listTokens, locateTokenVariants} from './tokens.js';
+
+const SNIPPET_LEAD_LENGTH = 24;
+const SNIPPET_LENGTH = 120;
+
+function matchesAt(locatedTokens, startIndex, {tokens, isPrefix}) {
+  return tokens.every((expectedToken, index) => {
+    const token = locatedTokens[startIndex + index]?.token ?? '';
+    return isPrefix && index === tokens.length - 1
+      ? token.startsWith(expectedToken)
+      : token === expectedToken;
+  });
+}
+
+function mergeRanges(ranges) {
+  const mergedRanges = [];
+  for (const range of ranges.sort((left, right) => left.start - right.start)) {
+    const previousRange = mergedRanges.at(-1);
+    if (previousRange && range.start < previousRange.end) {
+      previousRange.end = Math.max(previousRange.end, range.end);
+    } else {
+      mergedRanges.push(range);
+    }
+  }
+  return mergedRanges;
+}
+
+/** Returns the `{start, end}` range of each occurrence of a term in `text`, in text order. */
+export function findHitRanges(text, terms) {
+  const ranges = [];
+  for (const locatedTokens of locateTokenVariants(text)) {
+    locatedTokens.forEach(({start}, index) => {
+      for (const term of terms) {
+        if (matchesAt(locatedTokens, index, term)) {
+          const {end} = locatedTokens[index + term.tokens.length - 1];
+          ranges.push({start, end});
+        }
+      }
+    });
+  }
+  return mergeRanges(ranges);
+}
+
+/** Returns one rect for each line of each occurrence of a term in a page's `words`. */
+export function findHitRects(words, terms) {
+  const {text, offsets} = joinWords(words);
+  return findHitRanges(text, terms).flatMap(range =>
+    getRangeRects(words, offsets, range),
+  );
+}
+
+/** Prepares a short text, such as a title, for `containsTerms`. */
+export function getMatchText(text) {
+  return ` ${listTokens(text).join(' ')} `;
+}
+
+export function containsTerms(matchText, terms) {
+  return terms.every(({tokens, isPrefix}) =>
+    matchText.includes(` ${tokens.join(' ')}${isPrefix ? '' : ' '}`),
+  );
+}
+
+/** Returns whole words of `text`, from shortly before `hit` onwards. */
+function getSnippetRange(text, hit) {
+  const earliestStart = Math.max(0, hit.start - SNIPPET_LEAD_LENGTH);
+  const latestEnd = Math.max(hit.end, earliestStart + SNIPPET_LENGTH);
+  const lead = text.slice(earliestStart, hit.start);
+  const tail = text.slice(hit.end, latestEnd);
+  return {
+    start: earliestStart === 0 ? 0 : earliestStart + lead.search(/\s/) + 1,
+    end:
+      latestEnd >= text.length
+        ? text.length
+        : hit.end + Math.max(0, tail.search(/\s\S*$/)),
+  };
+}
+
+/** Returns the words around the first hit in `text` on one line, as `{text, isHit}` segments. */
+export function createSnippet(text, terms) {
+  const trimmedText = text.trim();
+  const hits = findHitRanges(trimmedText, terms);
+  const {start, end} = getSnippetRange(
+    trimmedText,
+    hits[0] ?? {start: 0, end: 0},
+  );
+  const getText = (from, to) =>
+    joinBrokenWords(trimmedText.slice(from, to)).replace(/\s+/g, ' ');
+
+  const segments = [];
+  let prefix = start > 0 ? '…' : '';
+  let position = start;
+  for (const hit of hits.filter(range => range.end <= end)) {
+    segments.push(
+      {text: prefix + getText(position, hit.start), isHit: false},
+      {text: getText(hit.start, hit.end), isHit: true},
+    );
+    prefix = '';
+    position = hit.end;
+  }
+  const suffix = end < trimmedText.length ? '…' : '';
+  segments.push({text: getText(position, end) + suffix, isHit: false});
+  return segments.filter(segment => segment.text);
+}

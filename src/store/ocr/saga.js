@@ -1,0 +1,147 @@
+import {buffers} from 'redux-saga';
+import {
+  actionChannel,
+  all,
+  call,
+  delay,
+  fork,
+  getContext,
+  put,
+  race,
+  select,
+  take,
+  takeEvery,
+  takeLatest,
+} from 'redux-saga/effects';
+import {
+  clearRecognizedText,
+  countOcrPages,
+  findNextOcrTask,
+  listFailedOcrPages,
+  requeueOcrPages,
+} from 'database/ocrRepository';
+import strings from 'localization/strings';
+import {ErrorCode} from 'services/errorCodes';
+import {callRepository, withFailureToast} from 'store/effects';
+import {selectMatterId} from 'store/matter/selectors';
+import {mattersLoaded} from 'store/matters/slice';
+import {toastShown} from 'store/toast/slice';
+import {selectLocation} from 'store/viewer/selectors';
+import {pageOpened, regionChanged} from 'store/viewer/slice';
+import {runTask, waitForForeground} from './runTask';
+import {
+  ocrClearRequested,
+  ocrPauseChanged,
+  ocrProgressLoaded,
+  ocrRequeueRequested,
+  pageRecognitionFinished,
+  selectOcrPauseReason,
+} from './slice';
+
+const MIN_BATTERY_LEVEL = 0.15;
+const BATTERY_POLL_INTERVAL_MS = 3000;
+const ERROR_RETRY_DELAY_MS = 15_000;
+const VIEWER_IDLE_DELAY_MS = 1000;
+
+function* setPauseReason(pauseReason) {
+  if (pauseReason !== (yield select(selectOcrPauseReason))) {
+    yield put(ocrPauseChanged(pauseReason));
+  }
+}
+
+function* loadProgress() {
+  const progress = yield all({
+    counts: call(callRepository, countOcrPages),
+    failedPages: call(callRepository, listFailedOcrPages),
+  });
+  yield put(ocrProgressLoaded(progress));
+}
+
+function* findNextTask() {
+  return yield call(callRepository, findNextOcrTask, {
+    matterId: yield select(selectMatterId),
+    location: yield select(selectLocation),
+  });
+}
+
+function* waitForBattery() {
+  const {battery} = yield getContext('services');
+  while (((yield call(battery.getLevel)) ?? 1) < MIN_BATTERY_LEVEL) {
+    yield call(setPauseReason, 'battery');
+    yield delay(BATTERY_POLL_INTERVAL_MS);
+  }
+  yield call(setPauseReason, null);
+}
+
+/** A render cannot be pre-empted, so none starts while the user is turning pages or zooming. */
+function* waitForIdleViewer(viewerActivity) {
+  while (viewerActivity.isActive) {
+    yield delay(VIEWER_IDLE_DELAY_MS / 4);
+  }
+}
+
+function* trackViewerActivity(viewerActivity) {
+  viewerActivity.isActive = true;
+  yield delay(VIEWER_IDLE_DELAY_MS);
+  viewerActivity.isActive = false;
+}
+
+function* drainQueue(viewerActivity) {
+  while (yield call(findNextTask)) {
+    yield call(waitForForeground);
+    yield call(waitForBattery);
+    yield call(waitForIdleViewer, viewerActivity);
+    // The open exhibit may have changed during the wait.
+    yield call(runTask, call(findNextTask));
+  }
+}
+
+function* runQueue() {
+  const queueChanges = yield actionChannel(ocrProgressLoaded, buffers.sliding(1));
+  const viewerActivity = {isActive: false};
+  yield takeLatest(
+    [pageOpened, regionChanged],
+    trackViewerActivity,
+    viewerActivity,
+  );
+  while (true) {
+    try {
+      yield call(drainQueue, viewerActivity);
+      yield take(queueChanges);
+    } catch (error) {
+      if (error.code !== ErrorCode.CANCELLED) {
+        const isDiskFull = error.code === ErrorCode.DISK_FULL;
+        yield call(setPauseReason, isDiskFull ? 'diskFull' : 'error');
+        yield race([delay(ERROR_RETRY_DELAY_MS), take(mattersLoaded)]);
+      }
+    }
+  }
+}
+
+function* clearText({payload: matterId}) {
+  yield call(callRepository, clearRecognizedText, matterId);
+  yield call(loadProgress);
+  yield put(toastShown({message: strings.ocr.cleared}));
+}
+
+function* requeuePages({payload: matterId}) {
+  yield call(callRepository, requeueOcrPages, matterId);
+  yield call(loadProgress);
+}
+
+export function* ocrSaga() {
+  yield fork(runQueue);
+  // The list of matters loads at start-up and after every import and deletion.
+  yield takeLatest(
+    [mattersLoaded, pageRecognitionFinished],
+    withFailureToast(loadProgress, strings.ocr.progressFailed),
+  );
+  yield takeEvery(
+    ocrClearRequested,
+    withFailureToast(clearText, strings.ocr.clearFailed),
+  );
+  yield takeEvery(
+    ocrRequeueRequested,
+    withFailureToast(requeuePages, strings.ocr.requeueFailed),
+  );
+}
