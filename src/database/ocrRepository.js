@@ -79,7 +79,10 @@ export async function findNextOcrTask(database, {matterId, location}) {
 
 /** Returns the OcrTask of one page, or null if the page is not pending. */
 export function findPageOcrTask(database, exhibitId, page) {
-  return findFirstTask(database, 'AND exhibitId = ? AND page = ?', [exhibitId, page]);
+  return findFirstTask(database, 'AND exhibitId = ? AND page = ?', [
+    exhibitId,
+    page,
+  ]);
 }
 
 /** Returns the state of a page, or null if it needs no recognition. */

@@ -53,7 +53,10 @@ export function buildStagedPageTextPublication(matterId) {
 }
 
 export function buildStagedPageTextDeletion() {
-  return [[`DELETE FROM PageText WHERE ${IS_STAGED}`, []], INDEX_MERGE_IF_CHANGED];
+  return [
+    [`DELETE FROM PageText WHERE ${IS_STAGED}`, []],
+    INDEX_MERGE_IF_CHANGED,
+  ];
 }
 
 /** Deletes an exhibit's text, unless its Exhibit row still has the document that the text is from. */

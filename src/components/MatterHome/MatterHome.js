@@ -3,6 +3,7 @@ import Files from 'lucide-react-native/icons/files';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import LogOut from 'lucide-react-native/icons/log-out';
+import SearchIcon from 'lucide-react-native/icons/search';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
@@ -15,6 +16,7 @@ import {DisplayChannelProvider} from 'components/Display/DisplayChannel';
 import {Exhibits} from 'components/Exhibits/Exhibits';
 import {HearingListPanel} from 'components/HearingList/HearingListPanel';
 import {DisplayOutput} from 'components/Presenter/DisplayOutput';
+import {Search} from 'components/Search/Search';
 import {Viewer} from 'components/Viewer/Viewer';
 import {useBackButton} from 'hooks/useBackButton';
 import {useWindowLayout} from 'hooks/useWindowLayout';
@@ -35,6 +37,7 @@ const TABS = [
   {name: 'exhibits', icon: Files, panel: Exhibits},
   {name: 'hearingList', icon: ListOrdered, panel: HearingListPanel},
   {name: 'chronology', icon: CalendarDays, panel: Chronology},
+  {name: 'search', icon: SearchIcon, panel: Search},
 ];
 
 function MatterRail() {

@@ -10,6 +10,7 @@ import {Button} from 'common/Button/Button';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
 import {LockSwitch} from 'components/Lock/LockSwitch';
+import {RecognizedTextRow} from 'components/Ocr/RecognizedTextRow';
 import {formatByteSize} from 'localization/format';
 import strings from 'localization/strings';
 import {matterDeleteRequested} from 'store/matters/slice';
@@ -59,6 +60,7 @@ export function MatterSettings({matter, isInitiallyExpanded}) {
         <>
           <SettingsDivider />
           <LockSwitch matter={matter} />
+          <RecognizedTextRow matter={matter} />
           <StorageRow matter={matter} />
         </>
       )}

@@ -10,6 +10,7 @@ import {PresentButton} from 'components/Presenter/PresentButton';
 import {PresenterBar} from 'components/Presenter/PresenterBar';
 import {PresenterLayers} from 'components/Presenter/PresenterLayers';
 import {ShownTodaySheet} from 'components/Presenter/ShownTodaySheet';
+import {SearchHits} from 'components/Search/SearchHits';
 import {selectOpenSheet} from 'store/layout/slice';
 
 /**
@@ -20,6 +21,7 @@ export function ViewerPageLayers() {
   return (
     <>
       <CitationLinks />
+      <SearchHits />
       <PresenterLayers />
     </>
   );

@@ -31,7 +31,20 @@ function createExifSegment(rotation) {
   const bigEndianTiffHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
   const entryCount = [0, 1];
   // Tag 0x0112 (Orientation), type SHORT, count 1, value.
-  const entry = [1, 0x12, 0, 3, 0, 0, 0, 1, 0, EXIF_ORIENTATIONS[rotation], 0, 0];
+  const entry = [
+    1,
+    0x12,
+    0,
+    3,
+    0,
+    0,
+    0,
+    1,
+    0,
+    EXIF_ORIENTATIONS[rotation],
+    0,
+    0,
+  ];
   const nextDirectoryOffset = [0, 0, 0, 0];
   return [
     ...marker,

@@ -1,8 +1,11 @@
 import {getRangeRects, joinWords} from '../pageText.js';
-import {joinBrokenWords, listTokens, locateTokenVariants} from './tokens.js';
+import {listTokens, locateTokenVariants} from './tokens.js';
 
 const SNIPPET_LEAD_LENGTH = 24;
 const SNIPPET_LENGTH = 120;
+
+// The hyphen stays, because it may belong to the word.
+const BROKEN_LINES = /(?<=\S)[-\u00ad\u2010\u2011]\n/g;
 
 function matchesAt(locatedTokens, startIndex, {tokens, isPrefix}) {
   return tokens.every((expectedToken, index) => {
@@ -85,7 +88,7 @@ export function createSnippet(text, terms) {
     hits[0] ?? {start: 0, end: 0},
   );
   const getText = (from, to) =>
-    joinBrokenWords(trimmedText.slice(from, to)).replace(/\s+/g, ' ');
+    trimmedText.slice(from, to).replace(BROKEN_LINES, '-').replace(/\s+/g, ' ');
 
   const segments = [];
   let prefix = start > 0 ? '…' : '';

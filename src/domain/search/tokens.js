@@ -64,7 +64,7 @@ export function listTokens(text) {
 }
 
 /** Rejoins the words of `text` that are hyphenated at a line end. */
-export function joinBrokenWords(text) {
+function joinBrokenWords(text) {
   return text.replace(WORD_BREAKS, '');
 }
 

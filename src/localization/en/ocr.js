@@ -16,7 +16,8 @@ export default {
   showFailed: 'Show',
   failedHelp:
     'Search does not cover the scanned text of these pages. You can still open, mark and present them.',
-  pages: pages => `${pages.length === 1 ? "Page" : "Pages"} ${formatList(pages)}`,
+  pages: pages =>
+    `${pages.length === 1 ? 'Page' : 'Pages'} ${formatList(pages)}`,
   close: 'Close',
   retry: 'Try again',
   clearedCount: count => `${countScans(count)} not searched`,

@@ -97,7 +97,10 @@ function* drainQueue(viewerActivity) {
 }
 
 function* runQueue() {
-  const queueChanges = yield actionChannel(ocrProgressLoaded, buffers.sliding(1));
+  const queueChanges = yield actionChannel(
+    ocrProgressLoaded,
+    buffers.sliding(1),
+  );
   const viewerActivity = {isActive: false};
   yield takeLatest(
     [pageOpened, regionChanged],

@@ -7,14 +7,14 @@ import {
   throttle,
 } from 'redux-saga/effects';
 import {NavigationCause} from 'domain/navigationCause';
-import {callRepository} from 'store/effects';
 import {
   selectActiveTab,
   selectIsPanelOpen,
   sheetOpened,
   tabOpened,
 } from 'store/layout/slice';
-import {selectExhibits, selectMatterId} from 'store/matter/selectors';
+import {callMatterRepository} from 'store/matter/effects';
+import {selectExhibits} from 'store/matter/selectors';
 import {matterClosed, matterOpened, matterRefreshed} from 'store/matter/slice';
 import {pageRecognitionFinished} from 'store/ocr/slice';
 import {localChangeSaved, teamChangesReceived} from 'store/sync/actions';
@@ -55,8 +55,7 @@ function* runSearch(action) {
   const criteria = {query: search.query, partyFilter: search.partyFilter};
   const {offset, limit} = getResultRange(action, search);
   try {
-    const response = yield call(callRepository, searchMatter, {
-      matterId: yield select(selectMatterId),
+    const response = yield call(callMatterRepository, searchMatter, {
       exhibits: yield select(selectExhibits),
       ...criteria,
       offset,

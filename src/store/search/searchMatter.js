@@ -126,14 +126,8 @@ function createResult({exhibit, note, page, pageId}, terms, pageTexts) {
  */
 export async function searchMatter(
   database,
-  {
-    matterId,
-    exhibits,
-    query,
-    partyFilter,
-    offset = 0,
-    limit = RESULT_BATCH_SIZE,
-  },
+  matterId,
+  {exhibits, query, partyFilter, offset = 0, limit = RESULT_BATCH_SIZE},
 ) {
   const terms = parseQuery(query);
   const documents = (await loadDocuments(database, matterId, exhibits)).filter(

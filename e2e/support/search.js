@@ -1,0 +1,30 @@
+import {expect} from '@playwright/test';
+
+// tesseract.js loads its model and reads each scan of a demo matter within this time.
+export const OCR_TIMEOUT = 90_000;
+
+export const getSearchPanel = page =>
+  page.getByRole('region', {name: 'Search'});
+export const getSearchField = page =>
+  page.getByRole('textbox', {name: 'Search this matter'});
+export const getSearchResults = page =>
+  page.getByTestId('search-results').getByRole('button');
+export const getHitBoxes = page =>
+  page.getByTestId('search-hits').locator('rect');
+
+export async function openSearch(page) {
+  await page.getByRole('button', {name: 'Search', exact: true}).click();
+  await getSearchField(page).waitFor();
+}
+
+export async function searchFor(page, query) {
+  await openSearch(page);
+  await getSearchField(page).fill(query);
+}
+
+/** Waits until the open Search panel shows no more progress of text recognition. */
+export async function waitForOcr(page) {
+  await expect(getSearchPanel(page).getByRole('progressbar')).toBeHidden({
+    timeout: OCR_TIMEOUT,
+  });
+}
