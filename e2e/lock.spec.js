@@ -6,6 +6,7 @@ import {
   importLockedMatter,
   spendTimeInBackground,
 } from './support/lock';
+import {isBlack, pollPixelFraction, presentPage} from './support/presenting';
 import {openPage, submitGoTo, waitForPage} from './support/viewer';
 
 const getLockHeading = page =>
@@ -71,4 +72,13 @@ test('Settings disables the lock and explains why when nothing is enrolled', asy
   await expect(
     page.getByText('first set up a fingerprint or face'),
   ).toBeVisible();
+});
+
+test('the display goes black when the matter re-locks', async ({app, page}) => {
+  await getMatterCard(page).click();
+  const displayPage = await presentPage(app, 'C-41', 3);
+
+  await spendTimeInBackground(app, 60000);
+
+  await pollPixelFraction(displayPage, isBlack).toBe(1);
 });

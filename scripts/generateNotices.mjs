@@ -11,13 +11,20 @@ const FONT = {
 };
 
 const resolvePath = path => new URL(path, PROJECT_URL);
-const readText = path =>
-  readFileSync(resolvePath(path), 'utf8').replaceAll('\r', '').trim();
+const readText = path => readFileSync(resolvePath(path), 'utf8');
+
+/** Joins the hard-wrapped lines of each paragraph, so that the text reflows on a tablet. */
+const readParagraphs = path =>
+  readText(path)
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
 
 function readLicenceText(directory) {
   return readdirSync(resolvePath(directory), {withFileTypes: true})
     .filter(entry => entry.isFile() && LICENCE_FILE_NAME.test(entry.name))
-    .map(entry => readText(`${directory}/${entry.name}`))
+    .map(entry => readParagraphs(`${directory}/${entry.name}`))
     .join('\n\n');
 }
 
@@ -48,9 +55,10 @@ function buildNotices(packages) {
 }
 
 const notices = buildNotices(
-  [...listProductionPackages(), {...FONT, text: readText(FONT.path)}].sort(
-    (first, second) => first.name.localeCompare(second.name, 'en'),
-  ),
+  [
+    ...listProductionPackages(),
+    {...FONT, text: readParagraphs(FONT.path)},
+  ].sort((first, second) => first.name.localeCompare(second.name, 'en')),
 );
 writeFileSync(
   resolvePath(OUTPUT_PATH),

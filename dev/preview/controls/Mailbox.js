@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {TEST_CODE, TEST_LICENCE_KEY} from '../../fakes/backend/testCredentials';
 
 const POLL_INTERVAL = 1500;
 const MESSAGE_COUNT = 3;
@@ -26,6 +27,21 @@ export function Mailbox({serverUrl}) {
           <code>{code}</code> {email}
         </p>
       ))}
+    </>
+  );
+}
+
+/** The in-memory server sends no mail. */
+export function TestCredentials() {
+  return (
+    <>
+      <h2>In-memory server</h2>
+      <p>
+        Sign in with any address and the code <code>{TEST_CODE}</code>.
+      </p>
+      <p>
+        Firm licence key: <code>{TEST_LICENCE_KEY}</code>
+      </p>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {DISPLAYS} from '../../fakes/externalDisplay';
 import {DeviceControls} from './DeviceControls';
-import {Mailbox} from './Mailbox';
+import {Mailbox, TestCredentials} from './Mailbox';
 import {Tablet} from './Tablet';
 
 const TABLET_SIZES = {
@@ -102,7 +102,11 @@ export function PreviewPage({environment}) {
           <button>Open</button>
         </form>
 
-        {environment.serverUrl && <Mailbox serverUrl={environment.serverUrl} />}
+        {environment.serverUrl ? (
+          <Mailbox serverUrl={environment.serverUrl} />
+        ) : (
+          <TestCredentials />
+        )}
 
         <h2>App</h2>
         <div className="row">

@@ -18,6 +18,7 @@ import {toastShown} from 'store/toast/slice';
 import {selectIsGuest} from 'store/workspace/slice';
 import {AddonOption} from './AddonOption';
 import {FirmLicenceOption} from './FirmLicenceOption';
+import {LicenceCheck} from './LicenceCheck';
 
 function LicenceOptionsDialog({onClose}) {
   const dispatch = useDispatch();
@@ -44,6 +45,8 @@ function LicenceOptionsDialog({onClose}) {
           ? strings.licence.readOnlyTitle
           : strings.licence.options
       }>
+      {/* Mounting it asks the server now, in case the firm has just renewed. */}
+      <LicenceCheck />
       <SignInNeededBanner />
       {canBuy && <AddonOption onLicensed={announceLicence} />}
       <FirmLicenceOption isOnlyOption={!canBuy} onLicensed={announceLicence} />

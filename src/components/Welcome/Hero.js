@@ -37,7 +37,12 @@ export function Hero() {
           {strings.account.introduction}
         </Text>
       </View>
-      {!isCompact && <MarkedPage />}
+      {!isNarrow && (
+        <View
+          style={isCompact ? styles.pageBesidePitch : styles.pageBelowPitch}>
+          <MarkedPage />
+        </View>
+      )}
     </View>
   );
 }

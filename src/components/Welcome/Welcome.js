@@ -1,5 +1,6 @@
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {useKeyboardOverlap} from 'hooks/useKeyboardOverlap';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import {Hero} from './Hero';
 import {SignInPane} from './SignInPane';
@@ -8,19 +9,24 @@ import styles from './styles';
 /** SignInPane keeps its position in the tree in both layouts, so rotating the tablet keeps typed text. */
 export function Welcome() {
   const {isCompact} = useWindowLayout();
+  const {viewRef, overlapHeight} = useKeyboardOverlap();
+  const isKeyboardOpen = overlapHeight > 0;
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       {!isCompact && <Hero />}
-      <KeyboardAvoidingView behavior="padding" style={styles.pane}>
+      <View
+        collapsable={false}
+        ref={viewRef}
+        style={[styles.pane, {paddingBottom: overlapHeight}]}>
         <ScrollView
           contentContainerStyle={styles.paneContent}
           keyboardShouldPersistTaps="handled">
-          {isCompact && <Hero />}
+          {isCompact && !isKeyboardOpen && <Hero />}
           <View style={styles.formFrame}>
             <SignInPane />
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </View>
     </SafeAreaView>
   );
 }

@@ -3,7 +3,7 @@ import {colors} from 'theme/colors';
 import {radii, shadows} from 'theme/metrics';
 
 export default StyleSheet.create({
-  frame: {height: 376, marginTop: 'auto', pointerEvents: 'none'},
+  frame: {height: 376, pointerEvents: 'none'},
   page: {
     position: 'absolute',
     top: 18,

@@ -18,6 +18,14 @@ export default StyleSheet.create({
   pitch: {maxWidth: 400, marginTop: 56, marginBottom: 32, gap: 12},
   narrowPitch: {marginTop: 16, marginBottom: 28},
   headline: {fontSize: 40, lineHeight: 48},
+  pageBelowPitch: {marginTop: 'auto'},
+  pageBesidePitch: {
+    position: 'absolute',
+    bottom: 0,
+    left: 464,
+    transformOrigin: 'left bottom',
+    transform: [{scale: 0.75}],
+  },
   pane: {flex: 1},
   paneContent: {flexGrow: 1},
   formFrame: {

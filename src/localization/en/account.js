@@ -73,8 +73,9 @@ export default {
 
   signInAgain: 'Sign in again',
   signInNeeded:
-    'Sign in again to download, share and check your licence. Your matters and your work are safe on this tablet.',
-  signInAgainHelp: email => `We’ll e-mail a one-time code to ${email}.`,
+    'The server needs you to sign in. Your work is safe on this tablet.',
+  signInAgainHelp: email =>
+    `Downloads, sharing and licence checks wait until you do. We’ll e-mail a one-time code to ${email}.`,
 
   noServerMatters: 'Your firm has not shared a matter with you yet.',
 
