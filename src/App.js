@@ -15,13 +15,15 @@ import {DeleteMatterDialog} from 'components/Matters/DeleteMatterDialog';
 import {ToastHost} from 'components/ToastHost/ToastHost';
 import {ServicesContext} from 'hooks/useServices';
 import {AppNavigator} from 'navigation/AppNavigator';
+import {prioritizeDisplay} from 'store/presentation/prioritizeDisplay';
 
 /** The entry point creates `services`, and `store` from them with `createStore`. */
 export function App({services, store}) {
+  const [reactStore] = useState(() => prioritizeDisplay(store));
   const [queryClient] = useState(() => new QueryClient());
   return (
     <ServicesContext value={services}>
-      <StoreProvider store={store}>
+      <StoreProvider store={reactStore}>
         <QueryClientProvider client={queryClient}>
           <LicenceCheck />
           <GestureHandlerRootView>

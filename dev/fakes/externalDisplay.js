@@ -1,7 +1,7 @@
 import {createObservable} from 'services/observable';
 
 export const DISPLAYS = {
-  '16:9': {name: 'Hearing room display', width: 1280, height: 720, scale: 1},
+  '16:9': {name: 'HDMI display', width: 1280, height: 720, scale: 1},
   '4:3': {name: 'Projector', width: 1024, height: 768, scale: 1},
 };
 

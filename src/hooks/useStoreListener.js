@@ -9,7 +9,7 @@ export function useStoreListener(selector, listener) {
   useEffect(() => {
     let value = selector(store.getState());
     notify(value);
-    return store.subscribe(() => {
+    return store.subscribeWithoutDelay(() => {
       const nextValue = selector(store.getState());
       if (nextValue !== value) {
         value = nextValue;

@@ -1,0 +1,46 @@
+import {pageShown} from 'store/shownPages/slice';
+import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
+import {prioritizeDisplay, MAX_TABLET_DELAY_MS} from './prioritizeDisplay';
+import {presentRequested} from './slice';
+import {DISPLAY} from './testing/presenter';
+
+let app;
+let listener;
+
+beforeEach(async () => {
+  app = await openDemoMatter();
+  listener = jest.fn();
+  jest.useFakeTimers();
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('without a presentation, a page change notifies at once', () => {
+  prioritizeDisplay(app.store).subscribe(listener);
+
+  app.openPage('C-41', 3);
+
+  expect(listener).toHaveBeenCalled();
+});
+
+describe('after a page change that reaches the display', () => {
+  beforeEach(() => {
+    app.services.externalDisplay.connect(DISPLAY);
+    app.dispatch(presentRequested());
+    prioritizeDisplay(app.store).subscribe(listener);
+    app.openPage('C-41', 3);
+    listener.mockClear();
+  });
+
+  test('subscribers are notified when the display has drawn the page', () => {
+    app.dispatch(pageShown({exhibitId: app.getExhibit('C-41').id, page: 3}));
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('subscribers are notified after the maximum delay if the display is slow', () => {
+    jest.advanceTimersByTime(MAX_TABLET_DELAY_MS);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
