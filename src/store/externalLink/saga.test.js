@@ -125,7 +125,7 @@ describe('a locked matter', () => {
     const app = await openLockedMatter();
     app.store.dispatch(matterClosed());
     app.services.keychain.queueAuthenticationResults(
-      ErrorCode.AUTHENTICATION_REJECTED,
+      ErrorCode.AUTHENTICATION_LOCKED_OUT,
     );
     app.services.links.openUrl(LINK);
     await app.waitForState(state => selectToast(state)?.tone === 'error');
