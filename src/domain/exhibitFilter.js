@@ -11,6 +11,14 @@ function foldText(text) {
     .toLowerCase();
 }
 
+/** Returns whether `text` contains every word of `query`, whatever their case and accents. */
+export function matchesWords(text, query) {
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(/\s+/)
+    .every(word => foldedText.includes(word));
+}
+
 export function matchesPartyFilter(exhibit, partyFilter) {
   if (partyFilter === PartyFilter.BRIEFS) {
     return exhibit.kind === 'brief';
@@ -29,8 +37,7 @@ export function listPrefixes(exhibits) {
  */
 export function filterExhibits(exhibits, query) {
   const label = parseGoTo(query)?.label;
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
+  if (query.trim() === '') {
     return exhibits;
   }
   const labelMatches = exhibits.filter(
@@ -39,8 +46,7 @@ export function filterExhibits(exhibits, query) {
   if (labelMatches.length > 0) {
     return labelMatches;
   }
-  return exhibits.filter(exhibit => {
-    const text = foldText(`${exhibit.label ?? ''} ${exhibit.title}`);
-    return words.every(word => text.includes(word));
-  });
+  return exhibits.filter(exhibit =>
+    matchesWords(`${exhibit.label ?? ''} ${exhibit.title}`, query),
+  );
 }

@@ -14,8 +14,10 @@ import matter from './en/matter';
 import matters from './en/matters';
 import ocr from './en/ocr';
 import search from './en/search';
+import notes from './en/notes';
 import settings from './en/settings';
 import presenter from './en/presenter';
+import sharePage from './en/sharePage';
 import viewer from './en/viewer';
 
 export default {
@@ -35,7 +37,9 @@ export default {
   matters,
   ocr,
   search,
+  notes,
   settings,
   presenter,
+  sharePage,
   viewer,
 };

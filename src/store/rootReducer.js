@@ -16,14 +16,17 @@ import markup from './markup/slice';
 import matter, {matterClosed, matterOpened} from './matter/slice';
 import matters from './matters/slice';
 import ocr from './ocr/slice';
+import notes from './notes/slice';
 import pageWords from './pageWords/slice';
 import pendingWrites from './pendingWrites/slice';
 import {followViewer} from './presentation/followViewer';
 import presentation from './presentation/slice';
 import shownPages from './shownPages/slice';
 import search from './search/slice';
+import sharePage from './sharePage/slice';
 import stylus from './stylus/slice';
 import toast from './toast/slice';
+import toolSettings from './toolSettings/slice';
 import viewer from './viewer/slice';
 import workspace, {workspaceRequested} from './workspace/slice';
 
@@ -36,6 +39,7 @@ const appReducers = {
   incomingBundle,
   stylus,
   toast,
+  toolSettings,
   workspace,
 };
 
@@ -58,10 +62,12 @@ const matterReducers = {
   layout,
   markup,
   matter,
+  notes,
   pageWords,
   search,
   presentation,
   shownPages,
+  sharePage,
   viewer,
 };
 

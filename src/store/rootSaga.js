@@ -12,16 +12,20 @@ import {appSwitcherOverlaySaga, lockSaga} from './lock/saga';
 import {markupSaga} from './markup/saga';
 import {incomingBundleSaga, openedFilesSaga} from './incomingBundle/saga';
 import {lateDocumentsSaga} from './lateDocuments/saga';
+import {visibilitySaga} from './markup/visibility';
 import {matterSaga} from './matter/saga';
 import {mattersSaga} from './matters/saga';
 import {ocrSaga} from './ocr/saga';
+import {notesSaga} from './notes/saga';
 import {pageCacheSaga} from './pageCache/saga';
 import {pageWordsSaga} from './pageWords/saga';
 import {pendingWritesSaga} from './pendingWrites/saga';
 import {presentationSaga} from './presentation/saga';
 import {shownPagesSaga} from './shownPages/saga';
 import {searchSaga} from './search/saga';
+import {sharePageSaga} from './sharePage/saga';
 import {stylusSaga} from './stylus/saga';
+import {toolSettingsSaga} from './toolSettings/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
 import {viewerSaga} from './viewer/saga';
 import {watchWorkspace} from './workspace/saga';
@@ -54,6 +58,9 @@ const workspaceSagas = [
   ocrSaga,
   searchSaga,
   pendingWritesSaga,
+  notesSaga,
+  sharePageSaga,
+  visibilitySaga,
 ];
 
 export function* rootSaga() {
@@ -64,6 +71,7 @@ export function* rootSaga() {
     call(openedFilesSaga),
     call(pageCacheSaga),
     call(stylusSaga),
+    call(toolSettingsSaga),
     call(appSwitcherOverlaySaga),
     call(accountSaga),
   ]);

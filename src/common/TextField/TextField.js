@@ -16,6 +16,7 @@ export function TextField({
   icon,
   error,
   style,
+  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -47,7 +48,11 @@ export function TextField({
             onFocus?.(event);
           }}
           placeholderTextColor={colors.secondaryText}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {isClearable && Boolean(inputProps.value) && (

@@ -4,6 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import LogOut from 'lucide-react-native/icons/log-out';
 import SearchIcon from 'lucide-react-native/icons/search';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
@@ -15,6 +16,7 @@ import {ClockRailItem} from 'components/Clock/ClockRailItem';
 import {DisplayChannelProvider} from 'components/Display/DisplayChannel';
 import {Exhibits} from 'components/Exhibits/Exhibits';
 import {HearingListPanel} from 'components/HearingList/HearingListPanel';
+import {Notes} from 'components/Notes/Notes';
 import {DisplayOutput} from 'components/Presenter/DisplayOutput';
 import {Search} from 'components/Search/Search';
 import {Viewer} from 'components/Viewer/Viewer';
@@ -38,6 +40,7 @@ const TABS = [
   {name: 'hearingList', icon: ListOrdered, panel: HearingListPanel},
   {name: 'chronology', icon: CalendarDays, panel: Chronology},
   {name: 'search', icon: SearchIcon, panel: Search},
+  {name: 'notes', icon: StickyNote, panel: Notes},
 ];
 
 function MatterRail() {

@@ -10,7 +10,9 @@ import {
   useRecognizeCitationsAction,
 } from 'components/Citations/useCitationActions';
 import {useAddStopAction} from 'components/HearingList/useAddStopAction';
+import {useNoteAction} from 'components/Notes/useNoteAction';
 import {useShownTodayAction} from 'components/Presenter/ShownTodaySheet';
+import {useShareAction} from 'components/SharePage/useShareAction';
 import strings from 'localization/strings';
 import {selectRegion} from 'store/viewer/selectors';
 import {regionChanged, rotationRequested} from 'store/viewer/slice';
@@ -35,10 +37,12 @@ function usePageActions() {
 
 /** Each action is a MenuItem, or falsy where it does not apply. */
 export function ViewerActions({isCollapsed}) {
-  // Buttons where there is room: note, copy citation, add stop, share.
-  const buttonActions = [useCopyCitationAction(), useAddStopAction()].filter(
-    Boolean,
-  );
+  const buttonActions = [
+    useNoteAction(),
+    useCopyCitationAction(),
+    useAddStopAction(),
+    useShareAction(),
+  ].filter(Boolean);
   const menuActions = [
     ...usePageActions(),
     useRecognizeCitationsAction(),

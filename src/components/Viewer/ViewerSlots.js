@@ -3,14 +3,21 @@ import {CitationLinks} from 'components/Citations/CitationLinks';
 import {CitedIn} from 'components/Citations/CitedIn';
 import {RecognitionBar} from 'components/Citations/RecognitionBar';
 import {ClockSheet} from 'components/Clock/ClockSheet';
+import {EarlierMarkupsBanner} from 'components/EarlierMarkups/EarlierMarkupsBanner';
 import {StopNavigation} from 'components/HearingList/StopNavigation';
 import {StopNoteDialog} from 'components/HearingList/StopNoteDialog';
+import {PageMarkups} from 'components/Markup/PageMarkups';
+import {UnsavedWorkBanner} from 'components/Markup/UnsavedWorkBanner';
+import {ExhibitWorkMarker, PageWorkMarker} from 'components/Markup/WorkMarkers';
+import {MarkupToolbar} from 'components/MarkupToolbar/MarkupToolbar';
+import {NoteSheet} from 'components/Notes/NoteSheet';
 import {ConnectDialog} from 'components/Presenter/ConnectDialog';
 import {PresentButton} from 'components/Presenter/PresentButton';
 import {PresenterBar} from 'components/Presenter/PresenterBar';
 import {PresenterLayers} from 'components/Presenter/PresenterLayers';
 import {ShownTodaySheet} from 'components/Presenter/ShownTodaySheet';
 import {SearchHits} from 'components/Search/SearchHits';
+import {SharePageDialog} from 'components/SharePage/SharePageDialog';
 import {selectOpenSheet} from 'store/layout/slice';
 
 /**
@@ -22,6 +29,7 @@ export function ViewerPageLayers() {
     <>
       <CitationLinks />
       <SearchHits />
+      <PageMarkups />
       <PresenterLayers />
     </>
   );
@@ -29,7 +37,7 @@ export function ViewerPageLayers() {
 
 /** Floats at the top right of the canvas. */
 export function ViewerToolbar() {
-  return <></>;
+  return <MarkupToolbar />;
 }
 
 /** Full-width bars and banners under the header. */
@@ -38,6 +46,8 @@ export function ViewerBars() {
     <>
       <PresenterBar />
       <RecognitionBar />
+      <UnsavedWorkBanner />
+      <EarlierMarkupsBanner />
     </>
   );
 }
@@ -64,6 +74,8 @@ export function ViewerSheets() {
     <>
       {openSheet === 'clock' && <ClockSheet />}
       {openSheet === 'shownToday' && <ShownTodaySheet />}
+      {openSheet === 'note' && <NoteSheet />}
+      <SharePageDialog />
       <ConnectDialog />
       <StopNoteDialog />
     </>
@@ -71,11 +83,11 @@ export function ViewerSheets() {
 }
 
 /** At the top right corner of a thumbnail. Props: `{exhibit, page}`. */
-export function ViewerThumbnailMarker() {
-  return <></>;
+export function ViewerThumbnailMarker({exhibit, page}) {
+  return <PageWorkMarker exhibit={exhibit} page={page} />;
 }
 
 /** At the end of an exhibit's row. Props: `{exhibit}`. */
-export function ViewerExhibitMarker() {
-  return <></>;
+export function ViewerExhibitMarker({exhibit}) {
+  return <ExhibitWorkMarker exhibit={exhibit} />;
 }

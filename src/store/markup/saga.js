@@ -17,7 +17,7 @@ import {
 import {recordEdit, reverseLastEdit} from 'domain/markup/history';
 import strings from 'localization/strings';
 import {callRepository, withFailureToast} from 'store/effects';
-import {selectMatterId} from 'store/matter/selectors';
+import {selectExhibitById, selectMatterId} from 'store/matter/selectors';
 import {matterOpened, matterRefreshed} from 'store/matter/slice';
 import {
   applyChanges,
@@ -31,18 +31,15 @@ import {selectLocation} from 'store/viewer/selectors';
 import {pageOpened} from 'store/viewer/slice';
 import {selectUserId} from 'store/workspace/slice';
 
+import {selectHistory, selectIsExhibitLoaded} from './selectors';
 import {
-  selectHistory,
-  selectIsExhibitLoaded,
-  selectOwnMarkups,
-} from './selectors';
-import {
+  earlierMarkupsKept,
   historyChanged,
+  markupsDeleteRequested,
   markupsEdited,
   markupsInvalidated,
   markupsLoaded,
   markupSummaryLoaded,
-  pageClearRequested,
   redoRequested,
   undoRequested,
 } from './slice';
@@ -109,14 +106,27 @@ function* editMarkups({payload: {exhibitId, page, added = [], removed = []}}) {
   }
 }
 
-function* clearPage({payload: location}) {
-  const removed = yield select(selectOwnMarkups);
-  yield put(markupsEdited({...location, removed}));
-  yield put(
-    toastShown({
-      message: strings.markup.deleted(removed.length),
-      button: {label: strings.common.undo, action: undoRequested(location)},
-    }),
+function* showUndoToast(message, location) {
+  const button = {label: strings.common.undo, action: undoRequested(location)};
+  yield put(toastShown({message, button}));
+}
+
+function* deleteMarkups({payload: {markups, ...location}}) {
+  yield put(markupsEdited({...location, removed: markups}));
+  yield call(showUndoToast, strings.markup.deleted(markups.length), location);
+}
+
+function* keepEarlierMarkups({payload: {markups, ...location}}) {
+  const {documentSha256} = yield select(selectExhibitById, location.exhibitId);
+  const added = markups.map(({id, ...content}) => ({
+    ...content,
+    documentSha256,
+  }));
+  yield put(markupsEdited({...location, added, removed: markups}));
+  yield call(
+    showUndoToast,
+    strings.markup.earlier.kept(markups.length, location.page),
+    location,
   );
 }
 
@@ -152,7 +162,8 @@ export function* markupSaga() {
     withFailureToast(loadSummary, loadFailed),
   );
   yield takeEvery(markupsEdited, editMarkups);
-  yield takeEvery(pageClearRequested, clearPage);
+  yield takeEvery(markupsDeleteRequested, deleteMarkups);
+  yield takeEvery(earlierMarkupsKept, keepEarlierMarkups);
   yield takeEvery(undoRequested, stepHistory, 'undo');
   yield takeEvery(redoRequested, stepHistory, 'redo');
 }

@@ -12,8 +12,15 @@ export const markupEditAttempted = createEditAction('markup/editAttempted');
  */
 export const markupsEdited = createEditAction('markup/edited');
 
+/** Deletes markings and offers Undo. Payload: `{exhibitId, page, markups}`. */
+export const markupsDeleteRequested = createEditAction(
+  'markup/deleteRequested',
+);
+
+/** Moves markings of an earlier version to `page` of the current one. Payload: `{exhibitId, page, markups}`. */
+export const earlierMarkupsKept = createEditAction('markup/earlierMarkupsKept');
+
 /** The payload of each of these is `{exhibitId, page}`. */
-export const pageClearRequested = createEditAction('markup/pageClearRequested');
 export const undoRequested = createEditAction('markup/undoRequested');
 export const redoRequested = createEditAction('markup/redoRequested');
 
@@ -83,16 +90,16 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    // The markings of one write are on one page.
-    builder.addCase(writeQueued, (state, {payload: {markups}}) => {
-      if (markups?.length > 0) {
-        const [{exhibitId, page}] = markups;
+    // The markings of one write belong to one exhibit.
+    builder.addCase(writeQueued, (state, {payload: {markups = []}}) => {
+      Object.entries(groupByPage(markups)).forEach(([page, changes]) => {
+        const [{exhibitId}] = changes;
         const previous = original(state).markups[exhibitId]?.[page] ?? [];
         state.markups[exhibitId] ??= {};
-        state.markups[exhibitId][page] = applyChanges(previous, markups).sort(
+        state.markups[exhibitId][page] = applyChanges(previous, changes).sort(
           compareCreationTimes,
         );
-      }
+      });
     }),
 });
 

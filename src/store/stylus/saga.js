@@ -1,6 +1,6 @@
-import {call, getContext, put, select, takeEvery} from 'redux-saga/effects';
+import {call} from 'redux-saga/effects';
 import strings from 'localization/strings';
-import {withFailureToast} from 'store/effects';
+import {persistSetting} from 'store/persistSetting';
 import {
   fingerDrawingChanged,
   selectStylusSettings,
@@ -8,25 +8,13 @@ import {
   stylusSettingsLoaded,
 } from './slice';
 
-const SETTINGS_KEY = 'stylus';
-
-function* loadSettings() {
-  const {settings} = yield getContext('services');
-  const stylusSettings = yield call(settings.get, SETTINGS_KEY);
-  if (stylusSettings) {
-    yield put(stylusSettingsLoaded(stylusSettings));
-  }
-}
-
-function* saveSettings() {
-  const {settings} = yield getContext('services');
-  yield call(settings.set, SETTINGS_KEY, yield select(selectStylusSettings));
-}
-
 export function* stylusSaga() {
-  yield takeEvery(
-    [stylusDetected, fingerDrawingChanged],
-    withFailureToast(saveSettings, strings.viewer.saveStylusFailed),
-  );
-  yield call(withFailureToast(loadSettings, strings.viewer.loadStylusFailed));
+  yield call(persistSetting, {
+    key: 'stylus',
+    selector: selectStylusSettings,
+    changePattern: [stylusDetected, fingerDrawingChanged],
+    createLoadedAction: stylusSettingsLoaded,
+    loadFailedMessage: strings.viewer.loadStylusFailed,
+    saveFailedMessage: strings.viewer.saveStylusFailed,
+  });
 }

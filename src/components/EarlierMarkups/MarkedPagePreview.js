@@ -1,0 +1,83 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import {useMemo, useState} from 'react';
+import {PixelRatio, View} from 'react-native';
+import {useDerivedValue} from 'react-native-reanimated';
+
+import {EmptyState} from 'common/EmptyState/EmptyState';
+import {LoadingState} from 'common/LoadingState/LoadingState';
+import {MarkupLayers} from 'components/MarkupShapes/MarkupLayers';
+import {PageImage} from 'components/PageView/PageImage';
+import {usePageSize} from 'components/PageView/usePageResource';
+import {createLayout, getRegionViewport} from 'domain/viewport';
+import {usePageCache, usePageSource} from 'hooks/usePageCache';
+import strings from 'localization/strings';
+import {RenderPriority} from 'store/pageCache/imageCache';
+
+import styles from './styles';
+
+const INSETS = {top: 8, right: 8, bottom: 8, left: 8};
+
+function MarkedPage({pageSize, viewSize, markups, ...imageProps}) {
+  const layout = useMemo(
+    () => createLayout({pageSize, viewSize, insets: INSETS}),
+    [pageSize, viewSize],
+  );
+  const viewport = useDerivedValue(() => getRegionViewport(layout, null));
+
+  return (
+    <>
+      <PageImage
+        layout={layout}
+        pixelRatio={PixelRatio.get()}
+        priority={RenderPriority.VISIBLE}
+        region={null}
+        viewport={viewport}
+        {...imageProps}
+      />
+      <MarkupLayers layout={layout} markups={markups} viewport={viewport} />
+    </>
+  );
+}
+
+/** A whole `page` of `document` (an exhibit or an earlier version) under `markups`. */
+export function MarkedPagePreview({document, page, markups, label}) {
+  const pageCache = usePageCache();
+  const source = usePageSource(document, page);
+  const {pageSize, error} = usePageSize(pageCache, source);
+  const [viewSize, setViewSize] = useState(null);
+  const [failedSource, setFailedSource] = useState(null);
+
+  let content = <LoadingState message={strings.viewer.loadingPage} />;
+  if (error || failedSource === source) {
+    content = (
+      <EmptyState
+        icon={FileX}
+        isError
+        message={strings.viewer.renderFailedTitle}
+      />
+    );
+  } else if (pageSize && viewSize) {
+    content = (
+      <MarkedPage
+        markups={markups}
+        onError={() => setFailedSource(source)}
+        pageCache={pageCache}
+        pageSize={pageSize}
+        source={source}
+        viewSize={viewSize}
+      />
+    );
+  }
+
+  return (
+    <View
+      aria-label={label}
+      onLayout={({nativeEvent: {layout}}) =>
+        setViewSize({width: layout.width, height: layout.height})
+      }
+      role="img"
+      style={styles.preview}>
+      {content}
+    </View>
+  );
+}
