@@ -12,6 +12,7 @@ import (
 	"adduce/server/internal/app"
 	"adduce/server/internal/config"
 	"adduce/server/internal/database"
+	"adduce/server/internal/jobs"
 )
 
 // runFunc is the type of cobra.Command.RunE.
@@ -63,6 +64,7 @@ func newServeCommand(environment config.Environment) *cobra.Command {
 			if err != nil {
 				return fmt.Errorf("LISTEN_ADDRESS: %w", err)
 			}
+			jobs.SetRedisLogger(logger)
 			return instance.Serve(command.Context(), listener)
 		},
 	}
