@@ -28,3 +28,12 @@ export async function waitForOcr(page) {
     timeout: OCR_TIMEOUT,
   });
 }
+
+/** Makes every recognition fail, and raises the battery level so that a paused job continues. */
+export async function failRecognition(app) {
+  await app.page.evaluate(() => {
+    window.preview.services.textRecognizer.recognizeWords = () =>
+      Promise.reject(new Error('injected failure of recognizeWords'));
+  });
+  await app.callService('battery', 'setLevel', 1);
+}

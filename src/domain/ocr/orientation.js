@@ -8,7 +8,9 @@ const EXIF_MARKER = 0xe1;
 // A number, a word of a script without case, or a word in one of the usual letter cases.
 const PLAUSIBLE_WORD =
   /^[("'‘“$£€]?(?:\d[\d.,:/-]*\d|\p{Lo}[\p{Lo}\p{M}]+|\p{Lu}?\p{Ll}{3,}|\p{Lu}{4,})[.,;:)"'’”]*$/u;
-const MIN_PLAUSIBLE_RATIO = 0.5;
+
+// Upright scans score 0.7 or more, and upside-down ones 0.4 or less.
+const MIN_PLAUSIBLE_RATIO = 0.55;
 
 const countCharacters = words =>
   words.reduce((sum, word) => sum + word.text.length, 0);

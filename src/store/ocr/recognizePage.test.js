@@ -5,8 +5,13 @@ import {createScannedPdf} from '../../../dev/testing/scannedPdf';
 import {writeTestFile} from '../../../dev/testing/testBundles';
 import {recognizePage} from './recognizePage';
 
-const TEXT =
-  'The jury has reached a unanimous verdict\non every question submitted to it\nand asks to return to the courtroom.';
+const TEXT = [
+  'The jury has reached a unanimous verdict on every question that',
+  'the court submitted to it, and asks to return to the courtroom.',
+  'The foreperson has signed and dated the special verdict form.',
+  'The exhibits that were sent to the jury room are with the clerk,',
+  'together with the written instructions that the judge provided.',
+].join('\n');
 
 const services = createTestServices();
 const context = {services, pageCache: createPageCache(services)};
