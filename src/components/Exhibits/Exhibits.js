@@ -25,6 +25,7 @@ const renderRow = ({item}) => <ExhibitRow exhibit={item} />;
 const getRowKey = exhibit => exhibit.id;
 const NO_POSITION_TRACKING = {disabled: true};
 const OVERSCAN_HEIGHT = 200;
+const MAX_RECYCLED_ROWS = 12;
 
 /** Keeps the open exhibit's row in view. */
 function ExhibitList({exhibits}) {
@@ -52,6 +53,7 @@ function ExhibitList({exhibits}) {
       keyboardShouldPersistTaps="handled"
       keyExtractor={getRowKey}
       maintainVisibleContentPosition={NO_POSITION_TRACKING}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
       onLoad={() => setIsLoaded(true)}
       ref={listRef}
       renderItem={renderRow}
