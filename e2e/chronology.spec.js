@@ -34,7 +34,9 @@ test.beforeEach(async ({app, page}) => {
 
 test('shows partial dates as such', async ({page}) => {
   await expect(getRow(page, /^2014, CL-1/)).toContainText('Month not known');
-  await expect(getRow(page, /^April 2020, C-10a/)).toContainText('Day not known');
+  await expect(getRow(page, /^April 2020, C-10a/)).toContainText(
+    'Day not known',
+  );
 });
 
 test('lists undated exhibits under the last header', async ({page}) => {
@@ -58,13 +60,15 @@ test('a row opens its exhibit', async ({page}) => {
   await waitForPage(page, 'C-10a, page 1');
 });
 
-test('jumps to a year among 20,000 exhibits, and renders only nearby rows', async ({page}) => {
+test('jumps to a year among 20,000 exhibits, and renders only nearby rows', async ({
+  page,
+}) => {
   await page.evaluate(showLargeMatter);
 
   await jumpToYear(page, '2015');
 
   await expect(getRow(page, /C-14001 /)).toBeInViewport();
-  expect(await getRows(page).count()).toBeLessThan(60);
+  await expect.poll(() => getRows(page).count()).toBeLessThan(60);
 });
 
 test('the year stays at the top while its exhibits scroll', async ({page}) => {

@@ -6,7 +6,12 @@ import {
   tapCitation,
 } from './support/citations';
 import {expect, test} from './support/fixtures';
-import {presentPage, pressButton, waitForDisplayedPage} from './support/presenting';
+import {selectTool} from './support/markup';
+import {
+  presentPage,
+  pressButton,
+  waitForDisplayedPage,
+} from './support/presenting';
 import {
   chooseViewerAction,
   getPageBox,
@@ -26,7 +31,10 @@ test.describe('a hyperlinked brief', () => {
     await openBrief(page, CLAIM);
   });
 
-  test('a citation opens the cited page, and Back returns', async ({app, page}) => {
+  test('a citation opens the cited page, and Back returns', async ({
+    app,
+    page,
+  }) => {
     await tapCitation(app, 'C-41');
     await waitForPage(page, 'C-41, page 3');
 
@@ -60,13 +68,18 @@ test.describe('a hyperlinked brief', () => {
   });
 
   test('a citation is a named link that needs no touch', async ({page}) => {
-    await page.getByRole('link', {name: 'Exhibit C-41, page 3'}).dispatchEvent('click');
+    await page
+      .getByRole('link', {name: 'Exhibit C-41, page 3'})
+      .dispatchEvent('click');
 
     await waitForPage(page, 'C-41, page 3');
   });
 
-  test('with the pen selected, the stylus draws and a finger follows a citation', async ({app, page}) => {
-    await pressButton(page, 'Pen');
+  test('with the pen selected, the stylus draws and a finger follows a citation', async ({
+    app,
+    page,
+  }) => {
+    await selectTool(page, 'Pen');
     const point = await getCitationPoint(page, 'C-41');
     await app.pen.draw([point, {x: point.x + 4, y: point.y}]);
     await expect(page.getByRole('button', {name: 'Undo'})).toBeEnabled();
@@ -100,7 +113,10 @@ test('Recognise citations links a typed exhibit', async ({app, page}) => {
 test.describe('with background text recognition paused', () => {
   test.use({appOptions: {batteryLevel: 0.1}});
 
-  test('Recognise citations links a scanned submission', async ({app, page}) => {
+  test('Recognise citations links a scanned submission', async ({
+    app,
+    page,
+  }) => {
     test.slow();
     await app.openSample();
     await openBrief(page, SKELETON);
@@ -123,7 +139,10 @@ test('Cited in opens the citing page', async ({app, page}) => {
   await waitForPage(page, `${MEMORIAL}, page 1`);
 });
 
-test('dragging the title transfers the citation as a hyperlink and as text', async ({app, page}) => {
+test('dragging the title transfers the citation as a hyperlink and as text', async ({
+  app,
+  page,
+}) => {
   await app.openSample();
   await openPage(page, 'C-41', 3);
 
@@ -138,10 +157,16 @@ test('dragging the title transfers the citation as a hyperlink and as text', asy
       data.getData('text/html'),
       data.getData('text/plain'),
     ]),
-  ).toEqual([`<a href="${url}">Exhibit C-41, p. 3</a>`, `Exhibit C-41, p. 3 ${url}`]);
+  ).toEqual([
+    `<a href="${url}">Exhibit C-41, p. 3</a>`,
+    `Exhibit C-41, p. 3 ${url}`,
+  ]);
 });
 
-test('a link opens on the tablet while the display keeps its page', async ({app, page}) => {
+test('a link opens on the tablet while the display keeps its page', async ({
+  app,
+  page,
+}) => {
   await app.openSample();
   const displayPage = await presentPage(app, 'C-41', 3);
 
@@ -151,13 +176,21 @@ test('a link opens on the tablet while the display keeps its page', async ({app,
   await waitForDisplayedPage(app, displayPage, 'C-41', 3);
 });
 
-test('a link to an unknown matter opens Matters from another screen', async ({app, page}) => {
+test('a link to an unknown matter opens Matters from another screen', async ({
+  app,
+  page,
+}) => {
   await app.signIn();
-  await page.getByRole('tab', {name: 'Settings'}).or(page.getByRole('button', {name: 'Settings'})).click();
+  await page
+    .getByRole('tab', {name: 'Settings'})
+    .or(page.getByRole('button', {name: 'Settings'}))
+    .click();
 
   await app.openLink(`${SAMPLE_URL}/exhibit/C-41?page=3`);
 
   await expect(page.getByText('Matter not on this tablet')).toBeVisible();
-  await expect(page.getByRole('heading', {name: 'Matters', exact: true})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Matters', exact: true}),
+  ).toBeVisible();
   await expect(page.getByRole('heading', {name: 'Settings'})).toBeHidden();
 });

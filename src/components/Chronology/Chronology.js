@@ -19,6 +19,8 @@ import {ChronologyRow} from './ChronologyRow';
 import styles from './styles';
 
 const NO_POSITION_TRACKING = {disabled: true};
+// A long jump lays out some 250 rows, which the list would otherwise keep mounted.
+const MAX_RECYCLED_ROWS = 20;
 
 const formatYear = year =>
   year === UNDATED ? strings.chronology.undated : year;
@@ -107,6 +109,7 @@ export function Chronology() {
           key={partyFilter}
           keyExtractor={getRowKey}
           maintainVisibleContentPosition={NO_POSITION_TRACKING}
+          maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
           ref={listRef}
           renderItem={renderRow}
           stickyHeaderIndices={headerIndices}

@@ -88,7 +88,7 @@ function CitedInButton({label, citingPages}) {
         aria-expanded={isOpen}
         aria-label={citedInCount(citingPages.length)}
         icon={Link}
-        label={isNarrow ? count : `${citedIn} ${count}`}
+        label={isNarrow ? count : `${citedIn} (${count})`}
         onPress={() => setIsOpen(true)}
         style={styles.citedInButton}
       />

@@ -21,6 +21,7 @@ import {
   selectParties,
 } from 'store/matter/selectors';
 import {matterClosed, matterOpened} from 'store/matter/slice';
+import {ensurePageRecognized} from 'store/ocr/runTask';
 import {loadPageWords} from 'store/pageWords/saga';
 import {toastShown} from 'store/toast/slice';
 import {
@@ -81,6 +82,7 @@ function* linkDocument(source) {
   const result = {linkCount: 0, failedPageCount: 0};
   for (let page = 1; page <= source.pageCount; page += 1) {
     yield put(recognitionProgressed({exhibitId: source.id, page}));
+    const hasText = yield call(ensurePageRecognized, source, page);
     const content = yield call(readPage, source, page);
     if (content) {
       // An exhibit's own label is its stamp or its running header.
@@ -88,7 +90,8 @@ function* linkDocument(source) {
         link => link.label !== source.label,
       );
       result.linkCount += yield call(savePageLinks, source, page, links);
-    } else {
+    }
+    if (!hasText || !content) {
       result.failedPageCount += 1;
     }
   }

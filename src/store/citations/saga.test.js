@@ -1,4 +1,7 @@
-import {listPageLinks, saveRecognizedLinks} from 'database/citationLinkRepository';
+import {
+  listPageLinks,
+  saveRecognizedLinks,
+} from 'database/citationLinkRepository';
 import {NavigationCause} from 'domain/navigationCause';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
 import {sampleOpenRequested} from 'store/bundleImport/slice';
@@ -8,7 +11,11 @@ import {selectToast, toastCleared} from 'store/toast/slice';
 import {selectLocation} from 'store/viewer/selectors';
 import {pageRequested} from 'store/viewer/slice';
 import {createTestStore} from '../../../dev/testing/createTestStore';
-import {selectCitingPages, selectPageLinks, selectRecognition} from './selectors';
+import {
+  selectCitingPages,
+  selectPageLinks,
+  selectRecognition,
+} from './selectors';
 import {
   citationCopyRequested,
   recognitionCancelled,
@@ -25,14 +32,20 @@ async function openSample() {
 }
 
 const findDocument = (app, name) =>
-  app.select(selectExhibits).find(({label, title}) => (label ?? title) === name);
+  app
+    .select(selectExhibits)
+    .find(({label, title}) => (label ?? title) === name);
 
 /** Opens the first page of a document, and resolves with its links as "C-41 p3". */
 async function listLinks(app, name) {
   const exhibit = findDocument(app, name);
   const previous = app.store.getState().citations.loaded;
   app.store.dispatch(
-    pageRequested({exhibitId: exhibit.id, page: 1, cause: NavigationCause.GO_TO}),
+    pageRequested({
+      exhibitId: exhibit.id,
+      page: 1,
+      cause: NavigationCause.GO_TO,
+    }),
   );
   await app.waitForState(state => state.citations.loaded !== previous);
   return app
@@ -51,7 +64,14 @@ async function recognize(app, name) {
 }
 
 describe('Recognise citations', () => {
-  const R30_LINKS = ['R-15 p1', 'R-22 p1', 'C-41 p3', 'C-44 p3', 'C-39 p1', 'R-7 p2'];
+  const R30_LINKS = [
+    'R-15 p1',
+    'R-22 p1',
+    'C-41 p3',
+    'C-44 p3',
+    'C-39 p1',
+    'R-7 p2',
+  ];
 
   test('links a typed exhibit and reports the count', async () => {
     const app = await openSample();
@@ -102,9 +122,21 @@ describe('Recognise citations', () => {
     const app = await openSample();
     jest
       .spyOn(app.services.pdfReader, 'getPageLinks')
-      .mockRejectedValueOnce(new ServiceError(ErrorCode.UNREADABLE_PDF, 'page 1'));
+      .mockRejectedValueOnce(
+        new ServiceError(ErrorCode.UNREADABLE_PDF, 'page 1'),
+      );
     expect(await recognize(app, MEMORIAL)).toMatch(
       /citations linked.* 1 page could not be read\.$/,
+    );
+  });
+
+  test('counts a scanned page whose text recognition fails', async () => {
+    const app = await openSample();
+    jest
+      .spyOn(app.services.textRecognizer, 'recognizeWords')
+      .mockRejectedValue(new Error('recognition failed'));
+    expect(await recognize(app, 'R-15')).toBe(
+      'No citations found in R-15. 1 page could not be read.',
     );
   });
 
@@ -150,7 +182,10 @@ test('Cited in lists briefs first, then recognised exhibits', async () => {
   const app = await openSample();
   await recognize(app, 'R-30');
   await listLinks(app, 'C-41');
-  const citingPages = app.select(selectCitingPages, findDocument(app, 'C-41').id);
+  const citingPages = app.select(
+    selectCitingPages,
+    findDocument(app, 'C-41').id,
+  );
   expect(citingPages[0].sourceDocId).toBe(findDocument(app, MEMORIAL).id);
   expect(citingPages.at(-1)).toEqual({
     sourceDocId: findDocument(app, 'R-30').id,
@@ -162,7 +197,9 @@ test('Cited in lists briefs first, then recognised exhibits', async () => {
 test('the links of one page are not offered for the next', async () => {
   const app = await openSample();
   await listLinks(app, MEMORIAL);
-  expect(app.select(selectPageLinks, findDocument(app, MEMORIAL), 2)).toEqual([]);
+  expect(app.select(selectPageLinks, findDocument(app, MEMORIAL), 2)).toEqual(
+    [],
+  );
 });
 
 test('a failed copy is shown', async () => {
