@@ -40,7 +40,7 @@ export function Hero() {
       {!isNarrow && (
         <View
           style={isCompact ? styles.pageBesidePitch : styles.pageBelowPitch}>
-          <MarkedPage />
+          <MarkedPage isExcerpt={isCompact} />
         </View>
       )}
     </View>

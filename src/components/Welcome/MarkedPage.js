@@ -21,11 +21,11 @@ function PageText({style, ...textProps}) {
 }
 
 /** An illustration: the page that "C-41, 3" opens, with a highlight and a circle in ink. */
-export function MarkedPage() {
+export function MarkedPage({isExcerpt}) {
   const text = strings.account.illustration;
   return (
     <View aria-hidden style={styles.frame}>
-      <View style={styles.page}>
+      <View style={[styles.page, isExcerpt && styles.excerpt]}>
         <PageText style={styles.heading}>{text.heading}</PageText>
         <PageText>{text.firstParagraph}</PageText>
         <PageText>

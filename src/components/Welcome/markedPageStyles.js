@@ -17,6 +17,7 @@ export default StyleSheet.create({
     backgroundColor: colors.card,
     transform: [{rotate: '-4deg'}],
   },
+  excerpt: {left: 44, height: 330, overflow: 'hidden'},
   text: {
     color: colors.text,
     fontFamily: Platform.select({ios: 'Times New Roman', default: 'serif'}),

@@ -21,10 +21,10 @@ export default StyleSheet.create({
   pageBelowPitch: {marginTop: 'auto'},
   pageBesidePitch: {
     position: 'absolute',
-    bottom: 0,
+    bottom: 48,
     left: 464,
     transformOrigin: 'left bottom',
-    transform: [{scale: 0.75}],
+    transform: [{scale: 0.56}],
   },
   pane: {flex: 1},
   paneContent: {flexGrow: 1},
