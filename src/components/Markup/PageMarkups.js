@@ -5,6 +5,7 @@ import {useActiveStroke} from 'components/MarkupShapes/useActiveStroke';
 import {useViewer} from 'components/Viewer/useViewer';
 import {getPageKey} from 'domain/markup/content';
 import {selectVisibleMarkups} from 'store/markup/selectors';
+import {selectActiveTool} from 'store/viewer/selectors';
 
 import {MarkupLabels} from './MarkupLabels';
 import {useDrawingTools} from './useDrawingTools';
@@ -20,6 +21,10 @@ export function PageMarkups() {
     page,
   });
   const stroke = useActiveStroke();
+  // Each layer is a screen-sized bitmap on Android, so the stroke's exist only while it can be drawn.
+  const canDraw = useSelector(state =>
+    ['pen', 'highlighter'].includes(selectActiveTool(state)),
+  );
   const erasedIds = useEraser();
   useDrawingTools(stroke, pageKey);
 
@@ -30,7 +35,7 @@ export function PageMarkups() {
         layout={layout}
         markups={markups}
         pageKey={pageKey}
-        stroke={stroke}
+        stroke={canDraw ? stroke : undefined}
         viewport={viewport}
       />
       <MarkupLabels markups={markups} />

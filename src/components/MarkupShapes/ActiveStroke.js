@@ -9,6 +9,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EMPTY_SEGMENT = {d: 'M0 0', lineWidth: 0, colour: colors.transparent};
 
 function Segment({segment, pageKey, kind}) {
+  // Animated props skip the conversion that `fill` and `stroke` need. `color` needs none.
   const animatedProps = useAnimatedProps(() => {
     const value = segment.value;
     const {d, lineWidth, colour} =
@@ -17,9 +18,8 @@ function Segment({segment, pageKey, kind}) {
         : EMPTY_SEGMENT;
     return {
       d,
-      fill: colour,
+      color: colour,
       fillOpacity: lineWidth ? 0 : 1,
-      stroke: colour,
       strokeOpacity: lineWidth ? 1 : 0,
       strokeWidth: lineWidth,
     };
@@ -28,6 +28,8 @@ function Segment({segment, pageKey, kind}) {
   return (
     <AnimatedPath
       animatedProps={animatedProps}
+      fill="currentColor"
+      stroke="currentColor"
       strokeLinecap="round"
       strokeLinejoin="round"
       testID={`active-${kind}`}
