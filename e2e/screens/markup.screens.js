@@ -52,6 +52,9 @@ async function receiveColleagueWork(app) {
   });
 }
 
+// A low battery pauses text recognition, whose writes would use up `failNextWrite`.
+test.use({appOptions: {batteryLevel: 0.1}});
+
 test('markup', async ({app, page, capture, demoBundles}) => {
   await openWithTool(app, demoBundles.editable, 'Highlighter');
   const words = [await findWord(app, 'port'), await findWord(app, 'envelope')];

@@ -1,0 +1,123 @@
+import {decodePDFRawStream, PDFDocument, PDFName} from '@cantoo/pdf-lib';
+import {matterClosed} from 'store/matter/slice';
+import {selectCurrentMarkups} from 'store/markup/selectors';
+import {addStroke, openMarkedPage} from '../../../dev/testing/markups';
+import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
+import {waitForRemoval} from '../../../dev/testing/waitForRemoval';
+import {
+  selectSharePage,
+  shareCancelled,
+  shareConfirmed,
+  shareOpened,
+  shareScopeChanged,
+} from './slice';
+
+let app;
+
+const waitForPreview = () =>
+  app.waitForState(state => selectSharePage(state).path);
+
+function openShare() {
+  const markups = app.select(selectCurrentMarkups);
+  app.dispatch(
+    shareOpened({
+      exhibit: app.getExhibit('C-41'),
+      page: 3,
+      rotation: 0,
+      markups,
+    }),
+  );
+}
+
+async function confirmShare() {
+  await waitForPreview();
+  app.dispatch(shareConfirmed());
+  await app.waitForState(state => selectSharePage(state).subject === null);
+  return app.services.share.sharedFiles.at(-1);
+}
+
+async function countFilledPaths({bytes}) {
+  const document = await PDFDocument.load(bytes);
+  const stream = document.getPage(0).node.Contents().lookup(0);
+  const operators = Buffer.from(decodePDFRawStream(stream).decode())
+    .toString()
+    .split('\n');
+  return operators.filter(operator => operator === 'f').length;
+}
+
+beforeEach(async () => {
+  app = await openDemoMatter();
+  await openMarkedPage(app, 'C-41', 3);
+  addStroke(app, {visibility: 'team'});
+  addStroke(app, {visibility: 'tribunal'});
+});
+
+test('shares one page at its true size, as a 300 dpi image', async () => {
+  openShare();
+
+  const {path, mimeType, bytes} = await confirmShare();
+
+  const [pdfPage, ...otherPages] = (await PDFDocument.load(bytes)).getPages();
+  const images = pdfPage.node.Resources().lookup(PDFName.of('XObject'));
+  const imageWidths = images
+    .keys()
+    .map(key => images.lookup(key).dict.get(PDFName.of('Width')).asNumber());
+  expect(path).toMatch(/\/Exhibit C-41 p3\.pdf$/);
+  expect(mimeType).toBe('application/pdf');
+  expect(otherPages).toEqual([]);
+  expect(pdfPage.getWidth()).toBeCloseTo(595, 0);
+  expect(
+    imageWidths.map(width => Math.round((width / pdfPage.getWidth()) * 72)),
+  ).toEqual([300]);
+});
+
+test('includes the user’s markings as vectors by default', async () => {
+  openShare();
+
+  expect(await countFilledPaths(await confirmShare())).toBe(2);
+});
+
+test('shares the last choice, made while an earlier one was being prepared', async () => {
+  openShare();
+
+  app.dispatch(shareScopeChanged('tribunal'));
+
+  expect(await countFilledPaths(await confirmShare())).toBe(1);
+});
+
+test.each([
+  ['sharing', shareConfirmed()],
+  ['cancelling', shareCancelled()],
+  ['closing the matter', matterClosed()],
+])('removes the file after %s', async (_, action) => {
+  const {fileSystem} = app.services;
+  openShare();
+  const path = await waitForPreview();
+
+  app.dispatch(action);
+
+  await waitForRemoval(fileSystem, path);
+  expect(
+    await fileSystem.listDirectory(`${fileSystem.cacheDirectory}/share`),
+  ).toEqual([]);
+});
+
+test('removes the file of a terminated app at start-up', async () => {
+  openShare();
+  const path = await waitForPreview();
+
+  await app.restart();
+
+  await waitForRemoval(app.services.fileSystem, path);
+  expect(await app.services.fileSystem.exists(path)).toBe(false);
+});
+
+test('can be tried again after a full disk', async () => {
+  app.services.fileSystem.failNextWrite();
+  openShare();
+  await app.waitForState(state => selectSharePage(state).hasFailed);
+
+  app.dispatch(shareScopeChanged('own'));
+
+  expect(await waitForPreview()).toMatch(/\.pdf$/);
+});
