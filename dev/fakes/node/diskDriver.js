@@ -24,9 +24,12 @@ async function withFile(path, flags, operation) {
   }
 }
 
+// Allocating a buffer for each file would keep the garbage collector busy during an import.
+const freeBuffers = [];
+
 /** Passes a byte range to `onChunk` through one reused buffer, so memory use is constant. */
 export async function readChunks(file, {start = 0, end}, onChunk) {
-  const buffer = Buffer.allocUnsafeSlow(Math.min(CHUNK_SIZE, end - start));
+  const buffer = freeBuffers.pop() ?? Buffer.allocUnsafeSlow(CHUNK_SIZE);
   for (let position = start; position < end;) {
     const length = Math.min(buffer.length, end - position);
     const {bytesRead} = await file.read(buffer, 0, length, position);
@@ -36,6 +39,7 @@ export async function readChunks(file, {start = 0, end}, onChunk) {
     await onChunk(buffer.subarray(0, bytesRead));
     position += bytesRead;
   }
+  freeBuffers.push(buffer);
 }
 
 const readAllChunks = (path, onChunk) =>
