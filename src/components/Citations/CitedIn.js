@@ -23,7 +23,7 @@ function SourceHeading({source}) {
   return (
     <View style={styles.sourceHeading}>
       <ExhibitBadge exhibit={source} />
-      <Text numberOfLines={2} style={styles.flexibleText} weight="medium">
+      <Text numberOfLines={2} style={styles.flexible} weight="medium">
         {source.title}
       </Text>
     </View>
@@ -40,7 +40,7 @@ function CitingPageRow({source, page, targetPages, onPress}) {
       <Text>{strings.citations.citingPage(page)}</Text>
       <Text
         color={colors.secondaryText}
-        style={styles.flexibleText}
+        style={styles.flexible}
         variant="caption">
         {citedPages}
       </Text>

@@ -26,21 +26,23 @@ export function RecognitionBar() {
   return (
     <View style={styles.bar}>
       <Icon color={colors.info} icon={ScanText} />
-      <View style={styles.progress}>
-        <View style={styles.progressText}>
-          <Text numberOfLines={1} style={styles.flexibleText} weight="medium">
-            {title}
-          </Text>
+      <View style={styles.flexible}>
+        <Text numberOfLines={1} weight="medium">
+          {title}
+        </Text>
+        <View style={styles.progressRow}>
+          <View style={styles.flexible}>
+            <ProgressBar
+              color={colors.info}
+              fraction={(recognition.page - 1) / source.pageCount}
+              label={title}
+              trackColor={colors.white}
+            />
+          </View>
           <Text color={colors.info} variant="caption">
             {strings.viewer.pagePosition(recognition.page, source.pageCount)}
           </Text>
         </View>
-        <ProgressBar
-          color={colors.info}
-          fraction={(recognition.page - 1) / source.pageCount}
-          label={title}
-          trackColor={colors.white}
-        />
       </View>
       <Button
         label={strings.common.cancel}

@@ -32,9 +32,10 @@ export default StyleSheet.create({
     gap: 12,
     backgroundColor: colors.infoBackground,
   },
-  progress: {flex: 1, gap: 4},
-  progressText: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  flexibleText: {flex: 1},
+  progressRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  flexible: {flex: 1},
+
+  dragSource: {minHeight: sizes.touchTarget, justifyContent: 'center'},
 
   citedInButton: {paddingHorizontal: 12},
   citedInList: {width: 320},
