@@ -12,6 +12,7 @@ import {LicenceCheck} from 'components/Licence/LicenceCheck';
 import {LicenceDialogs} from 'components/Licence/LicenceDialogs';
 import {LockGate} from 'components/Lock/LockGate';
 import {DeleteMatterDialog} from 'components/Matters/DeleteMatterDialog';
+import {SharingDialog} from 'components/Sharing/SharingDialog';
 import {ToastHost} from 'components/ToastHost/ToastHost';
 import {ServicesContext} from 'hooks/useServices';
 import {AppNavigator} from 'navigation/AppNavigator';
@@ -34,6 +35,7 @@ export function App({services, store}) {
                     <AppNavigator />
                     <ImportDialogs />
                     <DeleteMatterDialog />
+                    <SharingDialog />
                     <LicenceDialogs />
                     <AccountDialogs />
                   </OverlayHost>

@@ -2,6 +2,7 @@ import {ErrorCode} from 'services/errorCodes';
 
 /** The `code` values of server/openapi.yaml that the app handles, and two that only a client raises. */
 export const ApiErrorCode = Object.freeze({
+  INTERNAL_ERROR: 'internal_error',
   INVALID_CODE: 'invalid_code',
   INVALID_EMAIL: 'invalid_email',
   INVALID_LICENCE_KEY: 'invalid_licence_key',

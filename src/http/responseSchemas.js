@@ -18,19 +18,19 @@ export const sessionSchema = z.object({
 
 export const licenceSchema = z.object({...licenceFields, serverTime: z.int()});
 
+export const serverMatterSchema = z.object({
+  id: z.guid(),
+  title: z.string(),
+  caseNumber: z.string(),
+  revision: z.int(),
+  sizeBytes: z.int().nonnegative(),
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  encrypted: z.boolean(),
+  updatedAt: z.int(),
+});
+
 export const matterListSchema = z.object({
-  matters: z.array(
-    z.object({
-      id: z.guid(),
-      title: z.string(),
-      caseNumber: z.string(),
-      revision: z.int(),
-      sizeBytes: z.int().nonnegative(),
-      sha256: z.string().regex(/^[0-9a-f]{64}$/),
-      encrypted: z.boolean(),
-      updatedAt: z.int(),
-    }),
-  ),
+  matters: z.array(serverMatterSchema),
 });
 
 /** Records are validated one by one where they are merged, so that a malformed one fails alone. */

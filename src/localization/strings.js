@@ -5,6 +5,7 @@ import chronology from './en/chronology';
 import citations from './en/citations';
 import clock from './en/clock';
 import common from './en/common';
+import download from './en/download';
 import hearingList from './en/hearingList';
 import licence from './en/licence';
 import lock from './en/lock';
@@ -16,6 +17,7 @@ import ocr from './en/ocr';
 import search from './en/search';
 import notes from './en/notes';
 import settings from './en/settings';
+import sharing from './en/sharing';
 import presenter from './en/presenter';
 import sharePage from './en/sharePage';
 import viewer from './en/viewer';
@@ -28,6 +30,7 @@ export default {
   citations,
   clock,
   common,
+  download,
   hearingList,
   licence,
   lock,
@@ -39,6 +42,7 @@ export default {
   search,
   notes,
   settings,
+  sharing,
   presenter,
   sharePage,
   viewer,

@@ -5,6 +5,7 @@ import citations from './citations/slice';
 import clock from './clock/slice';
 import device from './device/slice';
 import display from './display/slice';
+import download from './download/slice';
 import externalLink from './externalLink/slice';
 import incomingBundle from './incomingBundle/slice';
 import lateDocuments from './lateDocuments/slice';
@@ -25,6 +26,7 @@ import shownPages from './shownPages/slice';
 import search from './search/slice';
 import sharePage from './sharePage/slice';
 import stylus from './stylus/slice';
+import sync from './sync/slice';
 import toast from './toast/slice';
 import toolSettings from './toolSettings/slice';
 import viewer from './viewer/slice';
@@ -46,12 +48,14 @@ const appReducers = {
 /** State that is discarded when the account changes. */
 const workspaceReducers = {
   bundleImport,
+  download,
   licence,
   lock,
   lateDocuments,
   matters,
   ocr,
   pendingWrites,
+  sync,
 };
 
 /** State that is discarded when a matter opens or closes. */

@@ -4,6 +4,7 @@ import {bundleImportSaga} from './bundleImport/saga';
 import {citationsSaga} from './citations/saga';
 import {clockSaga} from './clock/saga';
 import {deviceSaga} from './device/saga';
+import {downloadSaga} from './download/saga';
 import {externalLinkSaga, linkReceiverSaga} from './externalLink/saga';
 import {hearingListSaga} from './hearingList/saga';
 import {keyboardSaga} from './keyboard/saga';
@@ -26,6 +27,7 @@ import {searchSaga} from './search/saga';
 import {sharePageSaga} from './sharePage/saga';
 import {stylusSaga} from './stylus/saga';
 import {toolSettingsSaga} from './toolSettings/saga';
+import {syncSaga} from './sync/saga';
 import {lastMatterSaga} from './viewer/lastMatterSaga';
 import {viewerSaga} from './viewer/saga';
 import {watchWorkspace} from './workspace/saga';
@@ -41,6 +43,8 @@ const workspaceSagas = [
   guestSampleSaga,
   mattersSaga,
   bundleImportSaga,
+  downloadSaga,
+  syncSaga,
   incomingBundleSaga,
   lateDocumentsSaga,
   matterSaga,

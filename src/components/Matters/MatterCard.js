@@ -1,31 +1,37 @@
 import Eye from 'lucide-react-native/icons/eye';
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import Tablet from 'lucide-react-native/icons/tablet';
 import Trash from 'lucide-react-native/icons/trash';
 import {View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {Badge} from 'common/Badge/Badge';
 import {MenuButton} from 'common/Menu/MenuButton';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useUpdateAction} from 'components/Download/useUpdateAction';
 import {LockButton} from 'components/Lock/LockButton';
+import {SyncProblem, SyncStatus} from 'components/Sharing/SyncStatus';
+import {useSharingAction} from 'components/Sharing/useSharingAction';
 import {formatRecentDate} from 'localization/format';
 import strings from 'localization/strings';
 import {documentsAddRequested} from 'store/lateDocuments/slice';
 import {matterOpenRequested} from 'store/matter/slice';
 import {matterDeleteRequested} from 'store/matters/slice';
+import {selectLastSyncedAt} from 'store/sync/selectors';
 import {colors} from 'theme/colors';
 import {MatterStatus} from './MatterStatus';
 import styles from './styles';
 
-function CardControls({matter}) {
+function CardControls({matter, updateAction}) {
   const dispatch = useDispatch();
+  const sharingAction = useSharingAction(matter);
   return (
     <View style={styles.controls}>
       <LockButton matter={matter} />
       <MenuButton
         color={colors.secondaryText}
         items={[
+          updateAction,
+          sharingAction,
           matter.source !== 'sample' && {
             icon: FilePlus,
             label: strings.lateDocuments.add,
@@ -45,14 +51,17 @@ function CardControls({matter}) {
 }
 
 function CardFooter({matter}) {
+  const lastSyncedAt = useSelector(state => selectLastSyncedAt(state, matter));
   if (matter.source === 'sample') {
     return <MatterStatus icon={Eye} text={strings.matters.readOnly} />;
   }
   return (
     <>
-      <MatterStatus icon={Tablet} text={strings.matters.tabletOnly} />
+      <SyncStatus matter={matter} />
       <Text color={colors.secondaryText} variant="caption">
-        {formatRecentDate(matter.updatedAt)}
+        {formatRecentDate(
+          (matter.sharingEnabled && lastSyncedAt) || matter.updatedAt,
+        )}
       </Text>
     </>
   );
@@ -61,6 +70,7 @@ function CardFooter({matter}) {
 /** The controls lie over the card's button, not inside it, so that a screen reader reaches them. */
 export function MatterCard({matter}) {
   const dispatch = useDispatch();
+  const updateAction = useUpdateAction(matter);
   const badgeText =
     matter.source === 'sample'
       ? strings.matters.sampleBadge
@@ -76,14 +86,22 @@ export function MatterCard({matter}) {
         <Text numberOfLines={3} style={styles.title} variant="heading">
           {matter.title}
         </Text>
+        {updateAction && (
+          <Badge
+            style={styles.notice}
+            text={strings.download.updateAvailable}
+            tone="info"
+          />
+        )}
         <Text color={colors.secondaryText} style={styles.contents}>
           {strings.matters.contents(matter)}
         </Text>
         <View style={styles.footer}>
           <CardFooter matter={matter} />
         </View>
+        <SyncProblem matter={matter} style={styles.problem} />
       </Touchable>
-      <CardControls matter={matter} />
+      <CardControls matter={matter} updateAction={updateAction} />
     </>
   );
 }

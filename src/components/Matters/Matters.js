@@ -7,6 +7,7 @@ import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {LoadingState} from 'common/LoadingState/LoadingState';
 import {SignInNeededBanner} from 'components/Account/SignInNeededBanner';
+import {ReadyDownloadBanners} from 'components/Download/ReadyDownloadBanners';
 import {HomeLayout} from 'components/HomeLayout/HomeLayout';
 import {LicenceBanner} from 'components/Licence/LicenceBanner';
 import {useReturnOnLink} from 'hooks/useReturnOnLink';
@@ -90,6 +91,7 @@ export function Matters() {
       title={strings.matter.matters}>
       <SignInNeededBanner />
       <LicenceBanner />
+      <ReadyDownloadBanners />
       <MattersContent matters={matters} />
     </HomeLayout>
   );

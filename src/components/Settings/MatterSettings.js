@@ -11,6 +11,7 @@ import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
 import {LockSwitch} from 'components/Lock/LockSwitch';
 import {RecognizedTextRow} from 'components/Ocr/RecognizedTextRow';
+import {SharingSwitch} from 'components/Sharing/SharingSwitch';
 import {formatByteSize} from 'localization/format';
 import strings from 'localization/strings';
 import {matterDeleteRequested} from 'store/matters/slice';
@@ -60,6 +61,7 @@ export function MatterSettings({matter, isInitiallyExpanded}) {
         <>
           <SettingsDivider />
           <LockSwitch matter={matter} />
+          <SharingSwitch matter={matter} />
           <RecognizedTextRow matter={matter} />
           <StorageRow matter={matter} />
         </>

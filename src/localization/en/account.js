@@ -77,8 +77,6 @@ export default {
   signInAgainHelp: email =>
     `Downloads, sharing and licence checks wait until you do. We’ll e-mail a one-time code to ${email}.`,
 
-  noServerMatters: 'Your firm has not shared a matter with you yet.',
-
   sampleOfferTitle: 'Keep the sample matter?',
   sampleOffer:
     'It is fictional and read-only. If you keep it, you can delete it from Matters at any time.',

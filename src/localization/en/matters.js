@@ -27,7 +27,6 @@ export default {
       formatCount(pageCount, 'page'),
       formatByteSize(sizeBytes),
     ].join(' · '),
-  tabletOnly: 'This tablet only',
   readOnly: 'Read-only',
   delete: 'Delete matter',
   deleteTitle: 'Delete this matter?',
