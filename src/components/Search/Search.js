@@ -49,8 +49,8 @@ function SearchField() {
 
 export function Search() {
   const dispatch = useDispatch();
-  const {criteria, partyFilter, status, totalCount} = useSelector(selectSearch);
-  const hasCount = criteria !== null && status !== 'failed';
+  const {partyFilter, status, totalCount} = useSelector(selectSearch);
+  const hasCount = totalCount !== null && status !== 'failed';
   return (
     <Panel
       controls={

@@ -3,6 +3,7 @@ import {listTokens, locateTokenVariants} from './tokens.js';
 
 const SNIPPET_LEAD_LENGTH = 24;
 const SNIPPET_LENGTH = 120;
+const NEARBY_HIT_DISTANCE = 60;
 
 // The hyphen stays, because it may belong to the word.
 const BROKEN_LINES = /(?<=\S)[-\u00ad\u2010\u2011]\n/g;
@@ -64,6 +65,19 @@ export function containsTerms(matchText, terms) {
   );
 }
 
+/** Returns the first hit that has the most different words among the hits shortly after it. */
+function findBestHit(text, hits, termCount) {
+  const scores = hits.map(({start}, index) => {
+    const nearbyWords = hits
+      .slice(index, index + termCount)
+      .filter(hit => hit.end - start <= NEARBY_HIT_DISTANCE)
+      .map(hit => text.slice(hit.start, hit.end).toLowerCase());
+    return new Set(nearbyWords).size;
+  });
+  const bestScore = scores.reduce((best, score) => Math.max(best, score), 0);
+  return hits[scores.indexOf(bestScore)] ?? {start: 0, end: 0};
+}
+
 /** Returns whole words of `text`, from shortly before `hit` onwards. */
 function getSnippetRange(text, hit) {
   const earliestStart = Math.max(0, hit.start - SNIPPET_LEAD_LENGTH);
@@ -79,13 +93,13 @@ function getSnippetRange(text, hit) {
   };
 }
 
-/** Returns the words around the first hit in `text` on one line, as `{text, isHit}` segments. */
+/** Returns the words around the best hit in `text` on one line, as `{text, isHit}` segments. */
 export function createSnippet(text, terms) {
   const trimmedText = text.trim();
   const hits = findHitRanges(trimmedText, terms);
   const {start, end} = getSnippetRange(
     trimmedText,
-    hits[0] ?? {start: 0, end: 0},
+    findBestHit(trimmedText, hits, terms.length),
   );
   const getText = (from, to) =>
     trimmedText.slice(from, to).replace(BROKEN_LINES, '-').replace(/\s+/g, ' ');

@@ -31,6 +31,14 @@ describe('createSnippet', () => {
     );
   });
 
+  test('prefers the passage in which the words occur together', () => {
+    const text = `port ${'other '.repeat(50)}knocking on the port side`;
+
+    expect(formatSnippet(text, 'port knocking')).toContain(
+      '[knocking] on the [port] side',
+    );
+  });
+
   test('marks overlapping hits once', () => {
     expect(formatSnippet('a port thruster', '"port thruster" port')).toBe(
       'a [port thruster]',

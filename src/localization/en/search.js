@@ -6,7 +6,7 @@ export default {
   searching: 'Searching…',
   introTitle: 'Find anything',
   intro:
-    'Type a word to search every page, title and note. Put "an exact phrase" in quotation marks.',
+    'Type a word to search every page, title and note. Put “an exact phrase” in quotation marks.',
   noResultsTitle: 'No results',
   noResults: query =>
     `Nothing matches ${query.trim()}. Check the spelling, or try fewer words.`,

@@ -19,7 +19,11 @@ import {matterClosed, matterOpened, matterRefreshed} from 'store/matter/slice';
 import {pageRecognitionFinished} from 'store/ocr/slice';
 import {localChangeSaved, teamChangesReceived} from 'store/sync/actions';
 import {pageRequested} from 'store/viewer/slice';
-import {RESULT_BATCH_SIZE, searchMatter} from './searchMatter';
+import {
+  findEarlyResults,
+  RESULT_BATCH_SIZE,
+  searchMatter,
+} from './searchMatter';
 import {
   moreResultsRequested,
   partyFilterChanged,
@@ -33,11 +37,12 @@ import {
 
 const REFRESH_INTERVAL_MS = 500;
 
+const isNewSearch = ({query, partyFilter, criteria}) =>
+  criteria?.query !== query || criteria.partyFilter !== partyFilter;
+
 /** Returns the `{offset, limit}` of the results that `action` loads. */
-function getResultRange(action, {query, partyFilter, criteria, ...search}) {
-  const isSameSearch =
-    criteria?.query === query && criteria.partyFilter === partyFilter;
-  const loadedCount = isSameSearch ? search.results.length : 0;
+function getResultRange(action, search) {
+  const loadedCount = isNewSearch(search) ? 0 : search.results.length;
   if (!moreResultsRequested.match(action)) {
     return {offset: 0, limit: Math.max(loadedCount, RESULT_BATCH_SIZE)};
   }
@@ -54,10 +59,16 @@ function* runSearch(action) {
   }
   const criteria = {query: search.query, partyFilter: search.partyFilter};
   const {offset, limit} = getResultRange(action, search);
+  const request = {...criteria, exhibits: yield select(selectExhibits)};
   try {
+    const results =
+      isNewSearch(search) &&
+      (yield call(callMatterRepository, findEarlyResults, request));
+    if (results) {
+      yield put(resultsLoaded({criteria, offset, results, totalCount: null}));
+    }
     const response = yield call(callMatterRepository, searchMatter, {
-      exhibits: yield select(selectExhibits),
-      ...criteria,
+      ...request,
       offset,
       limit,
     });

@@ -20,11 +20,12 @@ import {parseQuery} from 'domain/search/query';
  */
 
 export const RESULT_BATCH_SIZE = 25;
+const LEADING_PAGE_COUNT = 2000;
 
 // By the store's list of exhibits, which is replaced whenever the matter's documents change.
 const documentsByExhibits = new WeakMap();
 
-async function loadDocuments(database, matterId, exhibits) {
+async function loadDocuments(database, matterId, {exhibits, partyFilter}) {
   if (!documentsByExhibits.has(exhibits)) {
     const firstPageIds = await findFirstPageIds(database, matterId);
     const documents = exhibits
@@ -36,7 +37,9 @@ async function loadDocuments(database, matterId, exhibits) {
       }));
     documentsByExhibits.set(exhibits, documents);
   }
-  return documentsByExhibits.get(exhibits);
+  return documentsByExhibits
+    .get(exhibits)
+    .filter(({exhibit}) => matchesPartyFilter(exhibit, partyFilter));
 }
 
 /** Returns a function that tells whether the page with a PageText id contains `terms`. */
@@ -119,20 +122,13 @@ function createResult({exhibit, note, page, pageId}, terms, pageTexts) {
   return {key: `title:${exhibitId}`, kind: 'title', exhibitId, snippet};
 }
 
-/**
- * Searches the titles, notes and pages of `exhibits`. The order of `exhibits` is the order of the
- * results, so the index is not rewritten when a revision inserts an exhibit.
- * @returns {Promise<{results: SearchResult[], totalCount: number}>}
- */
-export async function searchMatter(
+async function searchDocuments(
   database,
   matterId,
-  {exhibits, query, partyFilter, offset = 0, limit = RESULT_BATCH_SIZE},
+  documents,
+  {query, offset = 0, limit = RESULT_BATCH_SIZE},
 ) {
   const terms = parseQuery(query);
-  const documents = (await loadDocuments(database, matterId, exhibits)).filter(
-    ({exhibit}) => matchesPartyFilter(exhibit, partyFilter),
-  );
   if (terms.length === 0 || documents.length === 0) {
     return {results: [], totalCount: 0};
   }
@@ -151,4 +147,36 @@ export async function searchMatter(
     results: matches.map(match => createResult(match, terms, pageTexts)),
     totalCount,
   };
+}
+
+/**
+ * Searches the titles, notes and pages of `request.exhibits`. Their order is the order of the
+ * results, so the index is not rewritten when a revision inserts an exhibit.
+ * @param {{exhibits: object[], query: string, partyFilter: string, offset?: number, limit?: number}} request
+ * @returns {Promise<{results: SearchResult[], totalCount: number}>}
+ */
+export async function searchMatter(database, matterId, request) {
+  const documents = await loadDocuments(database, matterId, request);
+  return searchDocuments(database, matterId, documents, request);
+}
+
+/**
+ * Returns the first batch of `searchMatter` if the leading pages of a large matter fill it, and
+ * otherwise null. Such a query matches so many pages that counting them takes most of its time.
+ */
+export async function findEarlyResults(database, matterId, request) {
+  const documents = await loadDocuments(database, matterId, request);
+  let pageCount = 0;
+  const endIndex = documents.findIndex(({exhibit}) => {
+    pageCount += exhibit.pageCount;
+    return pageCount > LEADING_PAGE_COUNT;
+  });
+  const leadingDocuments = documents.slice(0, Math.max(endIndex, 0));
+  const {results} = await searchDocuments(
+    database,
+    matterId,
+    leadingDocuments,
+    request,
+  );
+  return results.length === RESULT_BATCH_SIZE ? results : null;
 }

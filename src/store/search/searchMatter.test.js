@@ -3,7 +3,7 @@ import {deleteMatter} from 'store/matters/storage';
 import {createTestWorkspace} from '../../../dev/testing/createTestWorkspace';
 import {isInSearchIndex} from '../../../dev/testing/searchIndex';
 import {MATTER_ID, writeTestBundle} from '../../../dev/testing/testBundles';
-import {searchMatter} from './searchMatter';
+import {findEarlyResults, searchMatter} from './searchMatter';
 
 const OTHER_MATTER_ID = '7c1d2e3f-4a5b-4c6d-8e7f-901a2b3c4d5e';
 
@@ -200,6 +200,32 @@ describe('results', () => {
     await importExhibits({'C-1': ['one'], 'C-2': ['two']}, {revision: 2});
 
     expect(await listLocations('secret')).toEqual([]);
+  });
+});
+
+describe('findEarlyResults in a large matter', () => {
+  async function findEarly(query) {
+    const exhibits = await tablet.listExhibits();
+    return findEarlyResults(tablet.database, MATTER_ID, {
+      exhibits,
+      query,
+      partyFilter: PartyFilter.ALL,
+    });
+  }
+
+  beforeEach(() =>
+    importExhibits({
+      'C-1': ['rare', ...Array(30).fill('common')],
+      'C-2': Array(2000).fill('rare common'),
+    }),
+  );
+
+  test('returns the first batch of the full search', async () => {
+    expect(await findEarly('common')).toEqual((await search('common')).results);
+  });
+
+  test('returns null if the leading pages do not fill a batch', async () => {
+    expect(await findEarly('rare')).toBeNull();
   });
 });
 

@@ -19,7 +19,8 @@ const initialState = {
   /** The `{query, partyFilter}` that `results` answer. They stay on screen during the next search. */
   criteria: null,
   results: [],
-  totalCount: 0,
+  /** Null while the first results are shown and the rest are being counted. */
+  totalCount: null,
   /** The `{key, exhibitId, query}` of the result whose hits the Viewer boxes. */
   openResult: null,
   isFocusRequested: false,
@@ -43,7 +44,7 @@ const slice = createSlice({
       state.status = state.query.trim() ? 'searching' : 'idle';
     },
     resultsLoaded(state, {payload: {criteria, offset, results, totalCount}}) {
-      state.status = 'ready';
+      state.status = totalCount === null ? 'searching' : 'ready';
       state.criteria = criteria;
       state.results = [...state.results.slice(0, offset), ...results];
       state.totalCount = totalCount;
