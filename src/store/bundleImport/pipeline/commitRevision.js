@@ -42,6 +42,15 @@ export function getSourceColumns(storedMatter, {source, serverMatterId}) {
     : {source, serverMatterId: serverMatterId ?? null};
 }
 
+export async function storeSyncKey({services, workspace}, {id, syncKey}) {
+  if (syncKey) {
+    await services.keychain.setSecret(
+      getSyncKeyName(workspace.id, id),
+      syncKey,
+    );
+  }
+}
+
 async function buildPartyMerge(job, bundle, stored) {
   const {matter, parties} = bundle.manifest;
   const merge = mergeParties({
@@ -102,11 +111,6 @@ export async function commitRevision(
   ];
 
   throwIfAborted(job.signal);
-  if (syncKey) {
-    await services.keychain.setSecret(
-      getSyncKeyName(workspace.id, matter.id),
-      syncKey,
-    );
-  }
+  await storeSyncKey(job, bundle.manifest.matter);
   await workspace.database.executeBatch(statements);
 }

@@ -11,6 +11,7 @@ import {
   commitRevision,
   getSourceColumns,
   readStoredMatter,
+  storeSyncKey,
 } from './commitRevision';
 import {ImportError, ImportErrorCode, throwIfDeclined} from './errors';
 import {getEntryPath, openBundle, readJsonEntry} from './openBundle';
@@ -67,6 +68,8 @@ async function runImport(job, request) {
   job.onSummary?.(summary);
 
   if (stored?.lastBundle?.manifestSha256 === bundle.manifestSha256) {
+    // The keychain can lose a key, and the same bundle restores it.
+    await storeSyncKey(job, matter);
     await database.executeBatch(
       buildMatterWrite(stored.matter, getSourceColumns(stored.matter, request)),
     );
