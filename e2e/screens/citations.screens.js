@@ -38,8 +38,18 @@ test('recognition and Cited in', async ({app, capture, page}) => {
       pageNumber === 1 ? Promise.resolve([]) : new Promise(() => {});
   });
   await recognizeCitations(page);
-  await expect(page.getByRole('progressbar', {name: /^Recognising/})).not.toHaveAttribute('aria-valuenow', '0');
+  await expect(
+    page.getByRole('progressbar', {name: /^Recognising/}),
+  ).not.toHaveAttribute('aria-valuenow', '0');
   await capture('citations-recognising-large-text');
+});
+
+test('Cited in beside a stop', async ({app, capture, page}) => {
+  await app.openSample();
+  await page.getByText('Hearing list').first().click();
+  await page.getByRole('button', {name: /C-41/}).first().click();
+  await expect(page.getByRole('button', {name: /^Cited in/})).toBeVisible();
+  await capture('cited-in-beside-stop');
 });
 
 test('chronology', async ({app, capture, page}) => {

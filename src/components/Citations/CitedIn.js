@@ -14,6 +14,7 @@ import {formatNumber} from 'localization/format';
 import strings from 'localization/strings';
 import {selectCitingPages} from 'store/citations/selectors';
 import {citingPageRequested} from 'store/citations/slice';
+import {selectCurrentStopIndex} from 'store/hearingList/selectors';
 import {selectExhibitsById} from 'store/matter/selectors';
 import {selectOpenExhibit} from 'store/viewer/selectors';
 import {colors} from 'theme/colors';
@@ -74,6 +75,8 @@ function CitingPageList({citingPages, onSelect}) {
 function CitedInButton({label, citingPages}) {
   const dispatch = useDispatch();
   const {isNarrow} = useWindowLayout();
+  // The footer then also holds the stop's controls.
+  const hasCurrentStop = useSelector(selectCurrentStopIndex) !== -1;
   const anchorRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
   const {citedIn, citedInCount} = strings.citations;
@@ -88,7 +91,7 @@ function CitedInButton({label, citingPages}) {
         aria-expanded={isOpen}
         aria-label={citedInCount(citingPages.length)}
         icon={Link}
-        label={isNarrow ? count : `${citedIn} (${count})`}
+        label={isNarrow || hasCurrentStop ? count : `${citedIn} (${count})`}
         onPress={() => setIsOpen(true)}
         style={styles.citedInButton}
       />
