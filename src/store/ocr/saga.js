@@ -13,6 +13,7 @@ import {
   takeEvery,
   takeLatest,
 } from 'redux-saga/effects';
+import {findMatter} from 'database/matterRepository';
 import {
   clearRecognizedText,
   countOcrPages,
@@ -23,6 +24,7 @@ import {
 import strings from 'localization/strings';
 import {ErrorCode} from 'services/errorCodes';
 import {callRepository, withFailureToast} from 'store/effects';
+import {authenticateForMatter} from 'store/lock/authenticate';
 import {selectMatterId} from 'store/matter/selectors';
 import {mattersLoaded} from 'store/matters/slice';
 import {toastShown} from 'store/toast/slice';
@@ -122,6 +124,10 @@ function* runQueue() {
 }
 
 function* clearText({payload: matterId}) {
+  const matter = yield call(callRepository, findMatter, matterId);
+  if (!(yield call(authenticateForMatter, matter))) {
+    return;
+  }
   yield call(callRepository, clearRecognizedText, matterId);
   yield call(loadProgress);
   yield put(toastShown({message: strings.ocr.cleared}));
