@@ -49,6 +49,7 @@ test('Cited in beside a stop', async ({app, capture, page}) => {
   await page.getByText('Hearing list').first().click();
   await page.getByRole('button', {name: /C-41/}).first().click();
   await expect(page.getByRole('button', {name: /^Cited in/})).toBeVisible();
+  await waitForPage(page, 'C-41, page 3');
   await capture('cited-in-beside-stop');
 });
 

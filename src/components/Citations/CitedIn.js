@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {Icon} from 'common/Icon/Icon';
+import {IconButton} from 'common/IconButton/IconButton';
 import {Popover} from 'common/Popover/Popover';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
@@ -35,7 +36,7 @@ function CitingPageRow({source, page, targetPages, onPress}) {
   const citedPages = strings.citations.citedPages(targetPages);
   return (
     <Touchable
-      aria-label={`${strings.viewer.pageImage(source, page)}, ${citedPages}`}
+      aria-label={`${strings.common.pageName(source, page)}, ${citedPages}`}
       onPress={onPress}
       style={styles.citingPage}>
       <Text>{strings.citations.citingPage(page)}</Text>
@@ -80,21 +81,25 @@ function CitedInButton({label, citingPages}) {
   const anchorRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
   const {citedIn, citedInCount} = strings.citations;
-  const count = formatNumber(citingPages.length);
   const openCitingPage = citingPage => {
     setIsOpen(false);
     dispatch(citingPageRequested({...citingPage, label}));
   };
+  const buttonProps = {
+    'aria-expanded': isOpen,
+    'aria-label': citedInCount(citingPages.length),
+    icon: Link,
+    label: `${citedIn} (${formatNumber(citingPages.length)})`,
+    onPress: () => setIsOpen(true),
+    variant: 'outline',
+  };
   return (
     <View collapsable={false} ref={anchorRef}>
-      <Button
-        aria-expanded={isOpen}
-        aria-label={citedInCount(citingPages.length)}
-        icon={Link}
-        label={isNarrow || hasCurrentStop ? count : `${citedIn} (${count})`}
-        onPress={() => setIsOpen(true)}
-        style={styles.citedInButton}
-      />
+      {isNarrow || hasCurrentStop ? (
+        <IconButton {...buttonProps} />
+      ) : (
+        <Button {...buttonProps} />
+      )}
       {isOpen && (
         <Popover
           anchorRef={anchorRef}

@@ -37,7 +37,6 @@ export default StyleSheet.create({
 
   dragSource: {minHeight: sizes.touchTarget, justifyContent: 'center'},
 
-  citedInButton: {paddingHorizontal: 12},
   citedInList: {width: 320},
   citedInTitle: {paddingHorizontal: 12, paddingVertical: 10},
   sourceHeading: {
