@@ -92,6 +92,10 @@ func runServer(ctx context.Context, options options) (err error) {
 	}
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	dataInspector := &inspector{db: db.ORM}
+	if options.isTestMode {
+		logger = dataInspector.wrapLogger(logger)
+	}
 	instance, err := app.New(ctx, settings, db, logger, time.Now)
 	if err != nil {
 		return err
@@ -99,7 +103,7 @@ func runServer(ctx context.Context, options options) (err error) {
 	if err := seedData(ctx, instance, db, options.bundlePaths); err != nil {
 		return err
 	}
-	instance.Handler = newDevHandler(instance, services.Mailbox)
+	instance.Handler = newDevHandler(instance, services.Mailbox, dataInspector)
 	fmt.Printf("Colleagues: %s, %s\nFirm licence key: %s\n", colleagueEmails[0], colleagueEmails[1], firmLicenceKey)
 	fmt.Printf("Server listening on http://%s\n", listener.Addr())
 	return instance.Serve(ctx, listener)

@@ -24,7 +24,7 @@ type devRoutes struct {
 }
 
 // newDevHandler adds CORS for loopback origins, and the /dev routes, to the instance's handler.
-func newDevHandler(instance *app.App, mailbox *fake.Mailbox) http.Handler {
+func newDevHandler(instance *app.App, mailbox *fake.Mailbox, dataInspector *inspector) http.Handler {
 	router := echo.New()
 	router.Debug = true // Error replies include the error's text.
 	router.Use(requireLoopback, middleware.CORSWithConfig(middleware.CORSConfig{
@@ -34,6 +34,7 @@ func newDevHandler(instance *app.App, mailbox *fake.Mailbox) http.Handler {
 	}))
 	routes := devRoutes{instance: instance, mailbox: mailbox}
 	router.GET("/dev/codes", routes.listCodes)
+	router.GET("/dev/dump", dataInspector.dumpData)
 	router.POST("/dev/licences", routes.createLicence)
 	router.POST("/dev/matters", routes.publishBundle)
 	router.POST("/dev/matters/:id/add-members", newMemberHandler(instance.Matters.AddMembers))
