@@ -40,7 +40,10 @@ async function receiveColleagueWork(app) {
         "INSERT INTO User (id, email) VALUES ('tom', 'tom.lindqvist@example.com')",
         [],
       ],
-      ["UPDATE Markup SET authorId = 'tom' WHERE kind = 'ink'", []],
+      [
+        "UPDATE Markup SET authorId = 'tom', updatedAt = updatedAt + 1 WHERE kind = 'ink'",
+        [],
+      ],
       [
         `INSERT INTO ExhibitNote SELECT 'tom' || id, matterId, exhibitId, 'tom', ?, updatedAt, 0 FROM ExhibitNote`,
         [
