@@ -1,10 +1,13 @@
-/** Returns the exhibit's undeleted markings of every author and version, oldest first. */
-export async function listMarkups(database, exhibitId) {
+/**
+ * Returns the exhibit's undeleted markings of every author and version, oldest first. A record
+ * received for another matter can name this exhibit. The unary + keeps the query on MarkupByPage.
+ */
+export async function listMarkups(database, matterId, exhibitId) {
   const rows = await database.query(
     `SELECT id, matterId, exhibitId, documentSha256, page, kind, pathJson, colour, visibility,
        authorId, createdAt, updatedAt
-     FROM Markup WHERE exhibitId = ? AND NOT deleted ORDER BY createdAt, rowid`,
-    [exhibitId],
+     FROM Markup WHERE exhibitId = ? AND +matterId = ? AND NOT deleted ORDER BY createdAt, rowid`,
+    [exhibitId, matterId],
   );
   return rows.map(({pathJson, ...row}) => ({
     ...row,

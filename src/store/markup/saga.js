@@ -52,7 +52,7 @@ function* loadOpenExhibit(action) {
   if (!exhibitId || (yield select(selectIsExhibitLoaded, exhibitId))) {
     return;
   }
-  const stored = yield call(callRepository, listMarkups, exhibitId);
+  const stored = yield call(callMatterRepository, listMarkups, exhibitId);
   const pending = Object.values(
     (yield select(selectPendingWrites)).markups,
   ).filter(markup => markup.exhibitId === exhibitId);

@@ -1,3 +1,5 @@
+import {listMarkups} from 'database/markupRepository';
+import {getExhibitId} from 'domain/label';
 import {getNoteId, MAX_STROKE_POINT_COUNT} from 'domain/markup/content';
 import {ErrorCode} from 'services/errorCodes';
 import {
@@ -86,6 +88,17 @@ test('stores a record for an exhibit that the tablet lacks', async () => {
 
   expect(await tom.readMarkups()).toHaveLength(1);
   expect(await readBodies(tom)).toEqual(['Late exhibit']);
+});
+
+test('does not list a marking under an exhibit of another matter', async () => {
+  const otherMatterId = crypto.randomUUID();
+  const exhibitId = getExhibitId(otherMatterId, 'C-1');
+  await sendRawRecord({content: createMarkupContent({exhibitId})});
+
+  await amara.sync();
+
+  const {database} = amara.workspace;
+  expect(await listMarkups(database, otherMatterId, exhibitId)).toEqual([]);
 });
 
 test('sends and receives more records than one request or page holds', async () => {

@@ -19,9 +19,12 @@ const recordSchema = z.object({
   payload: z.string().nullable(),
 });
 
-const receivedMarkupSchema = markupContentSchema.extend({
-  createdAt: timestampSchema,
-});
+// A stroke's outline is computed in units of its width, so a smaller one can overflow.
+const MIN_STROKE_WIDTH = 1e-5;
+
+const receivedMarkupSchema = markupContentSchema
+  .extend({createdAt: timestampSchema})
+  .refine(({path}) => path.rects || path.width >= MIN_STROKE_WIDTH);
 
 function parseMarkupContent(record, codec) {
   return record.deleted
