@@ -1,4 +1,3 @@
-import {isWinningVersion} from 'domain/merge';
 import {ApiError} from 'http/apiError';
 
 const MAX_REQUEST_RECORDS = 200;
@@ -8,6 +7,20 @@ const MAX_PAGE_RECORDS = 500;
 const MAX_PAGE_BYTES = 2 * 2 ** 20;
 
 const countBytes = text => new TextEncoder().encode(text ?? '').length;
+
+/**
+ * Returns whether `candidate` replaces `stored`, two versions of one sync record. The rules are
+ * those of POST /matters/{id}/sync: a deletion is final, then the later edit, then the greater payload.
+ */
+function isWinningVersion(candidate, stored) {
+  if (candidate.deleted !== stored.deleted) {
+    return candidate.deleted;
+  }
+  if (candidate.updatedAt !== stored.updatedAt) {
+    return candidate.updatedAt > stored.updatedAt;
+  }
+  return !candidate.deleted && candidate.payload > stored.payload;
+}
 
 function findRefusalCode(change, stored, user) {
   const isValid =
