@@ -10,6 +10,7 @@ import {
   publishInMemory,
   startSharing,
 } from '../support/sharing';
+import {openPage} from '../support/viewer';
 
 const LONG_TITLE =
   'Consolidated Trans-Baltic Offshore Wind Transmission Holdings (No. 2) Limited and others v. The Republic of Teval and its Ministry of Energy';
@@ -91,11 +92,9 @@ test('sharing', async ({app, page, capture, demoBundles}) => {
   await startSharing(page, EDITABLE_MATTER);
 
   await openMatter(page, ENCRYPTED_MATTER);
+  await openPage(page, 'C-41', 3);
   await selectTool(page, 'Pen');
-  await drawLine(app, [
-    {x: 0.2, y: 0.3},
-    {x: 0.7, y: 0.3},
-  ]);
+  await drawLine(app);
   await publishRevision(app, demoBundles);
   await pressButton(page, 'Matters');
   await chooseMatterAction(page, ENCRYPTED_MATTER.title, 'Share with the team');

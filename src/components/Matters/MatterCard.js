@@ -93,13 +93,13 @@ export function MatterCard({matter}) {
             tone="info"
           />
         )}
+        <SyncProblem matter={matter} style={styles.notice} />
         <Text color={colors.secondaryText} style={styles.contents}>
           {strings.matters.contents(matter)}
         </Text>
         <View style={styles.footer}>
           <CardFooter matter={matter} />
         </View>
-        <SyncProblem matter={matter} style={styles.problem} />
       </Touchable>
       <CardControls matter={matter} updateAction={updateAction} />
     </>

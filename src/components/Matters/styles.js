@@ -30,7 +30,6 @@ export default StyleSheet.create({
   },
   title: {marginVertical: 12, fontSize: 18, lineHeight: 25},
   notice: {marginBottom: 12, alignSelf: 'flex-start'},
-  problem: {marginTop: 4},
   contents: {marginTop: 'auto', fontSize: 13},
   footer: {
     marginTop: 12,

@@ -41,7 +41,7 @@ export function SyncProblem({matter, style}) {
     return null;
   }
   return (
-    <Text color={colors.secondaryText} style={style} variant="caption">
+    <Text color={colors.error} style={style} variant="caption">
       {strings.sharing.problems[code] ?? strings.sharing.unexpectedProblem}
     </Text>
   );

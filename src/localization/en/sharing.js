@@ -34,7 +34,7 @@ export default {
     off: () => 'This tablet only',
     synced: () => 'Synced',
     syncing: () => 'Syncing',
-    offline: () => 'Offline, nothing waiting',
+    offline: () => 'Offline',
     waiting: count => `${formatCount(count, 'change')} waiting`,
     refused: count =>
       count > 0 ? `${formatCount(count, 'change')} not shared` : 'Not syncing',

@@ -125,6 +125,8 @@ async function completeDownload(job, storedBytes) {
     );
   }
   await fileSystem.move(paths.partial, paths.bundle);
+  // Hashing cannot be interrupted, and a cancellation during it must still prevent the import.
+  throwIfAborted(signal);
 }
 
 /**

@@ -25,6 +25,8 @@ import {pendingCountsLoaded, syncFinished, syncRequested} from './slice';
 const MIN_SYNC_INTERVAL_MS = 500;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60000;
+// A WebSocket can die without a close event, as when a router drops an idle connection.
+const IDLE_SYNC_INTERVAL_MS = 120000;
 
 // A trigger is the revision that the server announced, or this one, which is after every cursor.
 const UNCONDITIONAL_TRIGGER = Infinity;
@@ -126,7 +128,10 @@ export function* matterSyncSaga(matterId) {
       yield race([take(triggers), delay(getRetryDelay(++failureCount))]);
     } else {
       failureCount = 0;
-      yield call(waitForTrigger, triggers, revision);
+      yield race([
+        call(waitForTrigger, triggers, revision),
+        delay(IDLE_SYNC_INTERVAL_MS),
+      ]);
     }
   }
 }
