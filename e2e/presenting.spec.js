@@ -11,12 +11,12 @@ import {
   pressButton,
   waitForDisplayedPage,
 } from './support/presenting';
-import {recordRenders} from './support/renderRecorder';
 import {
   chooseViewerAction,
   openBundle,
   openPage,
   waitForPage,
+  waitForThumbnails,
 } from './support/viewer';
 
 const getCanvasCenter = page => getPointIn(page.getByTestId('page-canvas'));
@@ -133,12 +133,13 @@ test.describe('in an editable matter', () => {
     const [start, ...points] = getLineFrom(await getCanvasCenter(page));
     await pressButton(page, 'Laser pointer');
     await app.pen.draw([start, ...points]);
+    await waitForThumbnails(page, 5);
     await app.pen.down(start);
     const stateBefore = await page.evaluateHandle(() =>
       window.preview.store.getState(),
     );
 
-    const renders = await recordRenders(page, () => app.pen.move(...points));
+    const renders = await app.recordRenders(() => app.pen.move(...points));
 
     expect(renders).toEqual([]);
     expect(

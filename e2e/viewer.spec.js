@@ -7,6 +7,7 @@ import {
   openPage,
   submitGoTo,
   waitForPage,
+  waitForThumbnails,
 } from './support/viewer';
 
 const getCenter = page => getPointIn(page.getByTestId('page-sheet'));
@@ -35,9 +36,7 @@ test('a pinch and a pan render no component until they end', async ({
 }) => {
   const fitBox = await getPageBox(page);
   const center = await getCenter(page);
-  await expect(
-    page.getByRole('navigation', {name: 'Pages'}).locator('img'),
-  ).toHaveCount(5);
+  await waitForThumbnails(page, 5);
 
   const renders = await app.recordRenders(async () => {
     await app.touch.pinch(center, 100, 300, {shouldRelease: false});

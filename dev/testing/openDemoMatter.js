@@ -1,26 +1,17 @@
-import {
-  importDismissed,
-  importRequested,
-  selectBundleImport,
-} from 'store/bundleImport/slice';
 import {selectListsStatus} from 'store/hearingList/selectors';
 import {selectExhibitsByLabel} from 'store/matter/selectors';
 import {matterOpenRequested} from 'store/matter/slice';
 import {selectLocation} from 'store/viewer/selectors';
 import {pageRequested} from 'store/viewer/slice';
 import {NavigationCause} from 'domain/navigationCause';
-import {getFileUri} from 'services/fileUri';
 import {ensureDemoBundles} from '../sample/demoBundles.mjs';
 import {EDITABLE_MATTER} from '../sample/matters.mjs';
+import {importFile} from './importFile';
 import {createSignedInStore} from './signIn';
 
 /** Imports the demo bundle `name` ('editable' or 'editableRevision2') through the store. */
-export async function importDemoBundle({services, store, waitForState}, name) {
-  const path = (await ensureDemoBundles())[name];
-  const file = await services.filePicker.describeFile(getFileUri(path));
-  store.dispatch(importRequested({source: 'file', file}));
-  await waitForState(state => selectBundleImport(state).status === 'succeeded');
-  store.dispatch(importDismissed());
+export async function importDemoBundle(testStore, name) {
+  await importFile(testStore, (await ensureDemoBundles())[name]);
 }
 
 /** Resolves, once the open matter is ready, with `testStore` and functions that operate the matter. */

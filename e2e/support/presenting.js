@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {createCanvas, loadImage} from '@napi-rs/canvas';
+import {decodeImage} from './pixels';
 import {openPage} from './viewer';
 
 export const pressButton = (page, name) =>
@@ -48,17 +48,14 @@ export const isRed = (red, green, blue) => red > 180 && green < 80 && blue < 80;
 
 /** Returns the fraction of `page`'s pixels for which `matches(red, green, blue)` is true. */
 export async function getPixelFraction(page, matches) {
-  const image = await loadImage(await page.screenshot());
-  const context = createCanvas(image.width, image.height).getContext('2d');
-  context.drawImage(image, 0, 0);
-  const {data} = context.getImageData(0, 0, image.width, image.height);
+  const {data} = await decodeImage(await page.screenshot());
   let matchCount = 0;
   for (let offset = 0; offset < data.length; offset += 4) {
     matchCount += Number(
       matches(data[offset], data[offset + 1], data[offset + 2]),
     );
   }
-  return matchCount / (image.width * image.height);
+  return matchCount / (data.length / 4);
 }
 
 export function pollPixelFraction(page, matches) {

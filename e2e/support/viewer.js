@@ -52,3 +52,9 @@ export async function openBundle(app, bundlePath) {
   await app.page.getByRole('button', {name: 'Open matter'}).click();
   await getGoToField(app.page).waitFor();
 }
+
+export async function waitForThumbnails(page, count) {
+  await expect(
+    page.getByRole('navigation', {name: 'Pages'}).locator('img'),
+  ).toHaveCount(count);
+}

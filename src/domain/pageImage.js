@@ -52,11 +52,12 @@ export function createWholePageRequest({path, page}, longEdge) {
  * which is null where `whole` has enough pixels.
  */
 export function getImageRequests({source, layout, region, pixelRatio}) {
-  const {pageSize, viewSize} = layout;
-  const viewLongEdge = Math.max(viewSize.width, viewSize.height) * pixelRatio;
+  const {pageSize, fitScale} = layout;
+  const fitLongEdge =
+    Math.max(pageSize.width, pageSize.height) * fitScale * pixelRatio;
   const whole = createWholePageRequest(
     source,
-    Math.ceil(viewLongEdge / LONG_EDGE_STEP) * LONG_EDGE_STEP,
+    Math.ceil(fitLongEdge / LONG_EDGE_STEP) * LONG_EDGE_STEP,
   );
   const viewport = getRegionViewport(layout, region);
   const getLongEdge = ({width, height}) =>

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useMemo} from 'react';
+import {useDeferredValue, useEffect, useEffectEvent, useMemo} from 'react';
 import {View} from 'react-native';
 import {
   Easing,
@@ -25,6 +25,7 @@ function SizedPage({
   display,
   pageCache,
   channel,
+  isVisible,
   onReady,
   onError,
 }) {
@@ -38,6 +39,8 @@ function SizedPage({
   const region = getDisplayRegion(layout, frame);
   const viewport = useSharedValue(getRegionViewport(layout, region));
   const {gestureView} = channel;
+  // Mounted in a later render than the page, which they would delay.
+  const hasGestureLayers = useDeferredValue(isVisible);
 
   useAnimatedReaction(
     () => {
@@ -67,25 +70,25 @@ function SizedPage({
         layout={layout}
         markups={markups}
         pageKey={pageKey}
-        stroke={channel.stroke}
+        stroke={hasGestureLayers ? channel.stroke : null}
         viewport={viewport}
       />
-      <LaserPointer
-        layout={layout}
-        pageKey={pageKey}
-        pointer={channel.pointer}
-        viewport={viewport}
-      />
+      {hasGestureLayers && (
+        <LaserPointer
+          layout={layout}
+          pageKey={pageKey}
+          pointer={channel.pointer}
+          viewport={viewport}
+        />
+      )}
     </>
   );
 }
 
 /** One page with its markings. It is mounted invisible, and reports when its images are decoded. */
-export function DisplayPage({isVisible, ...pageProps}) {
-  const {pageSize, error} = usePageSize(
-    pageProps.pageCache,
-    pageProps.frame.source,
-  );
+export function DisplayPage(pageProps) {
+  const {frame, isVisible, pageCache} = pageProps;
+  const {pageSize, error} = usePageSize(pageCache, frame.source);
   const reportError = useEffectEvent(pageProps.onError);
 
   useEffect(() => {
@@ -98,9 +101,7 @@ export function DisplayPage({isVisible, ...pageProps}) {
     <View
       style={[styles.layer, !isVisible && styles.invisible]}
       testID={
-        isVisible
-          ? `display-page-${pageProps.frame.exhibitId}-${pageProps.frame.page}`
-          : undefined
+        isVisible ? `display-page-${frame.exhibitId}-${frame.page}` : undefined
       }>
       {pageSize && <SizedPage pageSize={pageSize} {...pageProps} />}
     </View>

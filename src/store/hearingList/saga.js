@@ -77,17 +77,20 @@ function* openStop({payload: stopId}) {
   const stop = yield select(selectStopById, stopId);
   const isUnconfirmed = yield select(selectIsStopUnconfirmed, stop);
   const {exhibitId, page, region} = stop;
-  yield put(currentStopChanged(stopId));
   if (isUnconfirmed) {
     const cause = NavigationCause.UNCONFIRMED_STOP;
     yield put(pageRequested({exhibitId, page, cause}));
-    yield put(toastShown({message: strings.hearingList.checkReplacedPage}));
-    return false;
+  } else {
+    const cause = NavigationCause.STOP;
+    yield put(pageRequested({exhibitId, page, region, cause}));
   }
-  const cause = NavigationCause.STOP;
-  yield put(pageRequested({exhibitId, page, region, cause}));
+  // An earlier change of the store would make the tablet render before the display.
   yield take(pageOpened);
-  return true;
+  yield put(currentStopChanged(stopId));
+  if (isUnconfirmed) {
+    yield put(toastShown({message: strings.hearingList.checkReplacedPage}));
+  }
+  return !isUnconfirmed;
 }
 
 function* stepToStop({payload: step}) {
