@@ -17,6 +17,7 @@ import {
 import {recordEdit, reverseLastEdit} from 'domain/markup/history';
 import strings from 'localization/strings';
 import {callRepository, withFailureToast} from 'store/effects';
+import {callMatterRepository} from 'store/matter/effects';
 import {selectExhibitById, selectMatterId} from 'store/matter/selectors';
 import {matterOpened, matterRefreshed} from 'store/matter/slice';
 import {
