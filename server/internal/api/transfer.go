@@ -1,6 +1,7 @@
 package api
 
 import (
+	"bufio"
 	"context"
 	"io"
 	"net/http"
@@ -11,8 +12,8 @@ import (
 
 const (
 	transferIdleTimeout = time.Minute
-	// transferBufferBytes replaces io.Copy's 32 KiB, at which system calls limit the throughput.
-	transferBufferBytes = 256 << 10
+	// transferBufferBytes is the size of each write, which a client must accept in transferIdleTimeout.
+	transferBufferBytes = 512 << 10
 )
 
 // transfer streams an object to a client. It has no total timeout, because a bundle can take hours
@@ -46,9 +47,15 @@ func (t *transfer) Read(buffer []byte) (int, error) {
 	return t.source.Read(buffer)
 }
 
-// WriteTo is called by io.Copy. The anonymous struct hides it from io.CopyBuffer.
+// WriteTo is called by io.Copy. It writes only full buffers: one write for each small read from the
+// store would spend the time in system calls.
 func (t *transfer) WriteTo(destination io.Writer) (int64, error) {
-	return io.CopyBuffer(destination, struct{ io.Reader }{t}, make([]byte, transferBufferBytes))
+	writer := bufio.NewWriterSize(destination, transferBufferBytes)
+	byteCount, err := writer.ReadFrom(t)
+	if err != nil {
+		return byteCount, err
+	}
+	return byteCount, writer.Flush()
 }
 
 func (t *transfer) Close() error {
