@@ -213,3 +213,12 @@ func TestCodeIsNotMailedInPlaintextByDefault(t *testing.T) {
 	requireErrorReply(t, f.newClient().RequestCode(aliceEmail), http.StatusServiceUnavailable, openapi.ErrorCodeMailUnavailable)
 	assert.Empty(t, f.services.Mailbox.ListMessages(""))
 }
+
+func TestAccountLostInRestoreGetsSameID(t *testing.T) {
+	f := newFixture(t)
+	expectedID := f.signIn(aliceEmail).Session.User.ID
+
+	require.NoError(t, f.db.ORM.Exec("TRUNCATE users CASCADE").Error)
+
+	assert.Equal(t, expectedID, f.signIn(aliceEmail).Session.User.ID)
+}

@@ -57,8 +57,10 @@ func (s *Service) DeleteExpiredCredentials(ctx context.Context) error {
 	return db.Delete(&Session{}, "expires_at <= ?", s.now()).Error
 }
 
+// findOrCreateUser derives the ID from email. A tablet stores its matters under the user's ID, so
+// an account that is created again after a restore of the database must get the same one.
 func (s *Service) findOrCreateUser(tx *gorm.DB, email string) (User, error) {
-	newUser := User{ID: uuid.New(), Email: email, TrialStartedAt: s.now()}
+	newUser := User{ID: uuid.NewSHA1(uuid.NameSpaceURL, []byte("mailto:"+email)), Email: email, TrialStartedAt: s.now()}
 	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&newUser).Error; err != nil {
 		return User{}, err
 	}
