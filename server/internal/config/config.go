@@ -8,6 +8,7 @@ import (
 	"net/netip"
 	"net/url"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -29,8 +30,8 @@ func Load[T interface{ validate() error }](environment Environment) (T, error) {
 
 // Server holds every setting of a server instance.
 type Server struct {
-	ListenAddress  string         `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	ListenAddress  string        `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	TrustedProxies AddressRanges `env:"TRUSTED_PROXIES"`
 	Auth           Auth
 	Database       Database
 	Storage        Storage
@@ -42,6 +43,24 @@ func (s Server) validate() error {
 	return errors.Join(
 		s.Auth.validate(), s.Database.validate(), s.Storage.validate(), s.Mail.validate(), s.Jobs.validate(),
 	)
+}
+
+// AddressRanges is the value of TRUSTED_PROXIES.
+type AddressRanges []netip.Prefix
+
+// UnmarshalText parses a comma-separated list of IP addresses and CIDR ranges.
+func (r *AddressRanges) UnmarshalText(text []byte) error {
+	for entry := range strings.SplitSeq(string(text), ",") {
+		entry = strings.TrimSpace(entry)
+		if address, err := netip.ParseAddr(entry); err == nil {
+			*r = append(*r, netip.PrefixFrom(address, address.BitLen()))
+		} else if prefix, err := netip.ParsePrefix(entry); err == nil {
+			*r = append(*r, prefix)
+		} else {
+			return fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR ranges, got %q", entry)
+		}
+	}
+	return nil
 }
 
 // Auth holds the settings for sign-in.

@@ -1,6 +1,7 @@
 package config
 
 import (
+	"net/netip"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -29,6 +30,18 @@ func TestLoadHasSafeDefaults(t *testing.T) {
 	assert.Empty(t, settings.TrustedProxies)
 }
 
+func TestTrustedProxiesAcceptsAddressesAndRanges(t *testing.T) {
+	environment := newRequiredEnvironment()
+	environment["TRUSTED_PROXIES"] = "127.0.0.1, ::1, 10.0.0.0/8"
+
+	settings, err := Load[Server](environment)
+
+	require.NoError(t, err)
+	assert.Equal(t, AddressRanges{
+		netip.MustParsePrefix("127.0.0.1/32"), netip.MustParsePrefix("::1/128"), netip.MustParsePrefix("10.0.0.0/8"),
+	}, settings.TrustedProxies)
+}
+
 func TestLoadNamesEveryMissingVariable(t *testing.T) {
 	_, err := Load[Server](Environment{"UNRELATED": "1"})
 
@@ -48,6 +61,7 @@ func TestLoadNamesInvalidVariable(t *testing.T) {
 		"MAIL_FROM":                  "Adduce",
 		"REDIS_URL":                  "127.0.0.1:6379",
 		"JOB_INTERVAL":               "1ms",
+		"TRUSTED_PROXIES":            "proxy.example.com",
 	}
 	for name, value := range invalidValues {
 		environment := newRequiredEnvironment()
