@@ -19,6 +19,13 @@ const ERROR_CODES = {
   [ERROR_CODE.AUTH_INVALIDATED]: ErrorCode.SECRET_INVALIDATED,
 };
 
+// Android deletes a protected secret's Keystore key with the screen lock. The library then generates
+// another key, cannot decrypt the stored value with it, and reports only an internal error.
+const PROTECTED_READ_ERROR_CODES = {
+  ...ERROR_CODES,
+  [ERROR_CODE.INTERNAL_ERROR]: ErrorCode.SECRET_INVALIDATED,
+};
+
 const FACE_TYPES = [
   BIOMETRY_TYPE.FACE_ID,
   BIOMETRY_TYPE.FACE,
@@ -40,14 +47,15 @@ const getProtectedOptions = (name, promptTitle) => ({
   authenticationPrompt: {title: promptTitle},
 });
 
-function throwKeychainError(error) {
-  const code = ERROR_CODES[error.code];
+function throwKeychainError(error, errorCodes = ERROR_CODES) {
+  const code = errorCodes[error.code];
   throw code ? new ServiceError(code, error.message, error) : error;
 }
 
-async function readSecret(options) {
-  const credentials =
-    await Keychain.getGenericPassword(options).catch(throwKeychainError);
+async function readSecret(options, errorCodes) {
+  const credentials = await Keychain.getGenericPassword(options).catch(error =>
+    throwKeychainError(error, errorCodes),
+  );
   return credentials ? credentials.password : null;
 }
 
@@ -62,7 +70,10 @@ export function createKeychain() {
     getSecret: name => readSecret(getPlainOptions(name)),
     setSecret: (name, value) => writeSecret(value, getPlainOptions(name)),
     getProtectedSecret: (name, promptTitle) =>
-      readSecret(getProtectedOptions(name, promptTitle)),
+      readSecret(
+        getProtectedOptions(name, promptTitle),
+        PROTECTED_READ_ERROR_CODES,
+      ),
     // Android prompts for this write and iOS does not, so it is no proof of authentication.
     setProtectedSecret: (name, value, promptTitle) =>
       writeSecret(value, getProtectedOptions(name, promptTitle)),

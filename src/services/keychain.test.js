@@ -58,6 +58,14 @@ test('does not return a plain secret as a protected one', async () => {
   expect(await keychain.getProtectedSecret('lock', 'Unlock')).toBeNull();
 });
 
+test('reports a protected secret that cannot be decrypted as invalidated', async () => {
+  Keychain.getGenericPassword.mockRejectedValueOnce({code: 'E_INTERNAL_ERROR'});
+
+  await expect(
+    createKeychain().getProtectedSecret('lock', 'Unlock'),
+  ).rejects.toMatchObject({code: ErrorCode.SECRET_INVALIDATED});
+});
+
 test.each([
   ['FaceID', 'face'],
   ['Face', 'face'],

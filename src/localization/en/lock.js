@@ -25,6 +25,7 @@ export default {
     BIOMETRY_NOT_ENROLLED:
       'Set a passcode, fingerprint or face in this tablet’s settings, then try again. The matter is safe.',
   },
-  failed: 'This tablet could not check who you are. Try again.',
+  failed:
+    'This tablet could not check who you are. Make sure that it has a passcode, then try again. The matter is safe.',
   changeFailed: 'The lock could not be changed.',
 };
