@@ -20,7 +20,7 @@ export function listMarkedPages(database, matterId) {
   return database.query(
     `SELECT Markup.exhibitId, Markup.documentSha256, page, authorId, COUNT(*) AS markupCount
      FROM Markup
-     JOIN Exhibit ON Exhibit.id = Markup.exhibitId
+     JOIN Exhibit ON Exhibit.id = Markup.exhibitId AND Exhibit.matterId = Markup.matterId
      LEFT JOIN EarlierVersion ON EarlierVersion.exhibitId = Markup.exhibitId
        AND EarlierVersion.documentSha256 = Markup.documentSha256
      WHERE Markup.matterId = ? AND NOT deleted

@@ -96,6 +96,17 @@ describe('saving', () => {
     expect(row.updatedAt).toBeGreaterThan(markup.updatedAt);
   });
 
+  test('a record of another matter is not drawn on an exhibit that it names', async () => {
+    addStroke(app);
+    await waitForWrites(app);
+    const database = await app.openDatabase();
+    await database.executeBatch([["UPDATE Markup SET matterId = 'other'", []]]);
+
+    await restartAt('C-41', 3);
+
+    expect(listColours()).toEqual([]);
+  });
+
   test('a read-only matter refuses a stroke', async () => {
     const contents = app.store.getState().matter;
     app.dispatch(
