@@ -5,7 +5,7 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
-import {TextField} from 'common/TextField/TextField';
+import {FilterField} from 'common/FilterField/FilterField';
 import {AddDocumentsButton} from 'components/AddDocuments/AddDocumentsButton';
 import {Panel} from 'components/Panel/Panel';
 import {
@@ -92,16 +92,9 @@ export function Exhibits() {
       action={<AddDocumentsButton />}
       controls={
         <>
-          <TextField
-            autoCapitalize="none"
-            autoCorrect={false}
-            icon={ListFilter}
-            isClearable
-            isLabelHidden
+          <FilterField
             label={strings.viewer.exhibits.filter}
             onChangeText={setQuery}
-            placeholder={strings.viewer.exhibits.filter}
-            returnKeyType="done"
             value={query}
           />
           <PartyFilterChips onChange={setPartyFilter} value={partyFilter} />

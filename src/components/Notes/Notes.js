@@ -7,8 +7,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {ChipGroup} from 'common/ChipGroup/ChipGroup';
 import {EmptyState} from 'common/EmptyState/EmptyState';
+import {FilterField} from 'common/FilterField/FilterField';
 import {LoadingState} from 'common/LoadingState/LoadingState';
-import {TextField} from 'common/TextField/TextField';
 import {Panel} from 'components/Panel/Panel';
 import {listWorkItems} from 'domain/markup/workList';
 import {useWindowLayout} from 'hooks/useWindowLayout';
@@ -130,16 +130,9 @@ export function Notes() {
       controls={
         hasWork && (
           <>
-            <TextField
-              autoCapitalize="none"
-              autoCorrect={false}
-              icon={ListFilter}
-              isClearable
-              isLabelHidden
+            <FilterField
               label={strings.notes.filter}
               onChangeText={query => setFilters({...filters, query})}
-              placeholder={strings.notes.filter}
-              returnKeyType="done"
               value={filters.query}
             />
             <ChipGroup

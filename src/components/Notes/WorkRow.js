@@ -23,6 +23,8 @@ import styles from './styles';
 /** More than the three lines of a row can show. */
 const EXCERPT_LENGTH = 240;
 
+const selectIsNoteSheetOpen = state => selectOpenSheet(state) === 'note';
+
 function ExhibitHeading({exhibit}) {
   return (
     <View style={styles.exhibitHeading}>
@@ -82,7 +84,7 @@ function useExhibitPage(exhibit) {
 function NoteRow({exhibit, note}) {
   const dispatch = useDispatch();
   const getAuthorName = useAuthorName();
-  const isSheetOpen = useSelector(state => selectOpenSheet(state) === 'note');
+  const isSheetOpen = useSelector(selectIsNoteSheetOpen);
   const {openPage, requestPage} = useExhibitPage(exhibit);
 
   return (
@@ -109,13 +111,14 @@ function MarkedPageRow({
   isEarlierVersion,
 }) {
   const getAuthorName = useAuthorName();
+  const isSheetOpen = useSelector(selectIsNoteSheetOpen);
   const {openPage, requestPage} = useExhibitPage(exhibit);
 
   return (
     <ItemRow
       detail={`${strings.markup.count(markupCount)} · ${formatList(authorIds.map(getAuthorName))}`}
       icon={PenLine}
-      isSelected={openPage === page}
+      isSelected={!isSheetOpen && openPage === page}
       onPress={() => requestPage(Math.min(page, exhibit.pageCount))}>
       <View style={styles.pageTitle}>
         <Text>{strings.notes.markedPage(page)}</Text>
