@@ -6,11 +6,25 @@ import {
   importLockedMatter,
   spendTimeInBackground,
 } from './support/lock';
-import {isBlack, pollPixelFraction, presentPage} from './support/presenting';
+import {
+  addStops,
+  isBlack,
+  pollPixelFraction,
+  presentPage,
+  pressButton,
+} from './support/presenting';
 import {openPage, submitGoTo, waitForPage} from './support/viewer';
 
 const getLockHeading = page =>
   page.getByRole('heading', {name: 'This matter is locked'});
+
+async function openStopNoteEditor(page) {
+  await addStops(page, [['C-41', 3]]);
+  await pressButton(
+    page.getByRole('region', {name: 'Hearing list'}),
+    'Add a note',
+  );
+}
 
 test.beforeEach(({app, demoBundles}) =>
   importLockedMatter(app, demoBundles.editable),
@@ -41,6 +55,27 @@ test('unlocking returns to the same page', async ({app, page}) => {
 
   await waitForPage(page, 'C-41, page 3');
 });
+
+for (const [noteKind, openEditor, fieldName] of [
+  ['an exhibit', page => pressButton(page, 'Note'), 'Your note'],
+  ['a stop', openStopNoteEditor, 'Note'],
+]) {
+  test(`unlocking returns to the note being typed on ${noteKind}`, async ({
+    app,
+    page,
+  }) => {
+    const field = page.getByRole('textbox', {name: fieldName, exact: true});
+    await getMatterCard(page).click();
+    await openPage(page, 'C-41', 3);
+    await openEditor(page);
+    await field.pressSequentially('Ask about the storm');
+    await spendTimeInBackground(app, 60000);
+
+    await pressButton(page, 'Unlock');
+
+    await expect(field).toHaveValue('Ask about the storm');
+  });
+}
 
 test('a link that launches the app respects the lock', async ({app, page}) => {
   await app.setDeviceOptions({
