@@ -129,3 +129,20 @@ func TestDownloadReportsUnreachableStore(t *testing.T) {
 
 	requireErrorReply(t, err, http.StatusServiceUnavailable, openapi.ErrorCodeStorageUnavailable)
 }
+
+func TestCancelledDownloadIsNotLoggedAsError(t *testing.T) {
+	f := newFixture(t)
+	metadata, path := newMetadata(), filepath.Join(t.TempDir(), "large.adduce")
+	require.NoError(t, samplebundle.WriteEncrypted(path, metadata, 32<<20))
+	f.publishFile(path, aliceEmail)
+	tablet := f.signIn(aliceEmail)
+	// The fixture's transport would read the whole body to validate it.
+	tablet.HTTP = &http.Client{}
+	response, err := tablet.SendRequest(http.MethodGet, client.GetMatterPath(metadata.ID, "bundle"), nil, nil)
+	require.NoError(t, err)
+
+	require.NoError(t, response.Body.Close())
+
+	f.stop()
+	assert.Regexp(t, `"level":"INFO".*"route":"/matters/:id/bundle"`, f.logs.String())
+}

@@ -2,7 +2,6 @@ package api
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"net"
 	"net/http"
@@ -112,7 +111,8 @@ func newRequestLogger(logger *slog.Logger) echo.MiddlewareFunc {
 				attributes = append(attributes, slog.String("userId", session.UserID.String()))
 			}
 			isClientError := status >= http.StatusBadRequest && status < http.StatusInternalServerError
-			if values.Error != nil && !isClientError && !errors.Is(values.Error, context.Canceled) {
+			hasDisconnected := c.Request().Context().Err() != nil
+			if values.Error != nil && !isClientError && !hasDisconnected {
 				level = slog.LevelError
 				attributes = append(attributes, slog.String("error", values.Error.Error()))
 			}
