@@ -74,3 +74,17 @@ test('a corrected entry of the time log changes the party’s time', async ({
     'Over by 3:05',
   );
 });
+
+test('the list scrolls to the current stop', async ({page}) => {
+  for (let count = 0; count < 10; count++) {
+    await pressButton(page, 'Add this page');
+  }
+
+  for (let count = 0; count < 12; count++) {
+    await page.keyboard.press('n');
+  }
+
+  await expect(page.getByRole('button', {name: /^Stop 12:/})).toBeInViewport({
+    ratio: 1,
+  });
+});

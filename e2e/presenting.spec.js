@@ -13,6 +13,7 @@ import {
 } from './support/presenting';
 import {
   chooseViewerAction,
+  getPageBox,
   openBundle,
   openPage,
   waitForPage,
@@ -170,6 +171,63 @@ test.describe('in an editable matter', () => {
     await pressButton(page, 'Blank');
 
     await pollPixelFraction(displayPage, isBlack).toBe(1);
+  });
+
+  test('a double tap on Blank does not show the page read on Hold', async ({
+    app,
+    page,
+  }) => {
+    const displayPage = await presentPage(app, 'C-41', 3);
+    await pressButton(page, 'Hold');
+    await openPage(page, 'C-12', 1);
+    const point = await getPointIn(
+      page.getByRole('button', {name: 'Blank', exact: true}),
+    );
+    await app.touch.tap(point);
+    await expect(getPresenterStatus(page)).toContainText('blank screen');
+
+    await app.touch.tap(point);
+
+    await waitForDisplayedPage(app, displayPage, 'C-41', 3);
+  });
+
+  test('a stop that releases Hold does not replay the private zoom', async ({
+    app,
+    page,
+  }) => {
+    await addStops(page, [['C-41', 3]]);
+    const displayPage = await presentPage(app, 'C-41', 3);
+    await pressButton(page, 'Hold');
+    await app.touch.pinch(await getCanvasCenter(page), 80, 320);
+    await getPageBox(page);
+    const imageWidths = await displayPage.evaluateHandle(() => {
+      const widths = new Set();
+      (function recordWidth() {
+        widths.add(
+          Math.round(
+            document.querySelector('img').getBoundingClientRect().width,
+          ),
+        );
+        requestAnimationFrame(recordWidth);
+      })();
+      return widths;
+    });
+
+    await page.keyboard.press('n');
+    await page.getByTestId('display-outline').waitFor();
+    await getPageBox(page);
+
+    expect(await imageWidths.evaluate(widths => widths.size)).toBe(1);
+  });
+
+  test('a dialog stops the clicker', async ({app, page}) => {
+    await presentPage(app, 'C-41', 3);
+    await pressButton(page, 'Clock');
+    await pressButton(page, 'Allotments');
+
+    await page.keyboard.press('PageDown');
+
+    expect((await app.getState('viewer')).location.page).toBe(3);
   });
 
   test('after a disconnection the display is black until Resume', async ({

@@ -199,3 +199,9 @@ test('choosing an exhibit closes an overlaid panel', async ({page}) => {
   await expect(page.getByRole('region', {name: 'Exhibits'})).toBeHidden();
   await waitForPage(page, 'C-44, page 1');
 });
+
+test('the Go to shortcut focuses the field', async ({page}) => {
+  await page.keyboard.press('Control+g');
+
+  await expect(getGoToField(page)).toBeFocused();
+});

@@ -1,4 +1,6 @@
 import {expect, test} from './support/fixtures';
+import {addDocuments, createPdfUpload} from './support/matters';
+import {addStops, pressButton} from './support/presenting';
 import {getPageBox, openBundle, openPage, submitGoTo} from './support/viewer';
 import {
   createNumberedDocument,
@@ -77,4 +79,50 @@ test('an unreadable exhibit says so, and the others still open', async ({
 
   await expect(page.getByText('This page could not be shown')).toBeVisible();
   await openPage(page, 'C-1', 1);
+});
+
+test.describe('a matter with no exhibits', () => {
+  test.beforeEach(async ({app, page}) => {
+    await app.signIn();
+    await app.openFile(
+      await writeNumberedBundle(test.info().outputPath('matter.adduce'), []),
+    );
+    await pressButton(page, 'Open matter');
+    await page.getByText('No exhibits yet').waitFor();
+  });
+
+  test('has a working clock', async ({page}) => {
+    await pressButton(page, 'Clock');
+    await pressButton(page, 'Start Claimant');
+
+    await expect(page.getByRole('group', {name: 'Claimant'})).toContainText(
+      'Running',
+    );
+  });
+
+  test('opens the first document added, and labels it', async ({app, page}) => {
+    await addDocuments(app, [await createPdfUpload('C-50 Site report.pdf')]);
+    await pressButton(page, 'Add document');
+
+    await expect(page.getByTestId('viewer-heading')).toContainText(
+      'Added on this tablet',
+    );
+  });
+});
+
+test('a withdrawn exhibit is labelled on its stop and in the Viewer', async ({
+  app,
+  page,
+  demoBundles,
+}) => {
+  await openBundle(app, demoBundles.editable);
+  await addStops(page, [['R-9', 1]]);
+
+  await app.openFile(demoBundles.editableRevision2);
+  await pressButton(page, 'Done');
+
+  await expect(page.getByRole('button', {name: /^Stop 1:/})).toContainText(
+    'Withdrawn',
+  );
+  await expect(page.getByTestId('viewer-heading')).toContainText('Withdrawn');
 });

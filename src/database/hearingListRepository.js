@@ -53,10 +53,8 @@ export function saveHearingList(database, matterId, list) {
   ]);
 }
 
-export function saveStopNote(database, stopId, note) {
-  return database.executeBatch([
-    ['UPDATE HearingStop SET note = ? WHERE id = ?', [note, stopId]],
-  ]);
+export function buildStopNoteWrite({id, note}) {
+  return ['UPDATE HearingStop SET note = ? WHERE id = ?', [note, id]];
 }
 
 export function deleteHearingList(database, listId) {

@@ -3,7 +3,7 @@ export const NavigationCause = Object.freeze({
   GO_TO: 'goTo',
   PAGE_TURN: 'pageTurn',
   STOP: 'stop',
-  /** A stop that was made on an earlier version of its exhibit. */
+  /** A stop whose exhibit has since been replaced or withdrawn. */
   UNCONFIRMED_STOP: 'unconfirmedStop',
   /** A tap on a row of Exhibits, Chronology or Shown today. */
   EXHIBIT_LIST: 'exhibitList',

@@ -7,7 +7,6 @@ import {deviceSaga} from './device/saga';
 import {downloadSaga} from './download/saga';
 import {externalLinkSaga, linkReceiverSaga} from './externalLink/saga';
 import {hearingListSaga} from './hearingList/saga';
-import {keyboardSaga} from './keyboard/saga';
 import {licenceSaga} from './licence/saga';
 import {appSwitcherOverlaySaga, lockSaga} from './lock/saga';
 import {markupSaga} from './markup/saga';
@@ -53,7 +52,6 @@ const workspaceSagas = [
   shownPagesSaga,
   hearingListSaga,
   clockSaga,
-  keyboardSaga,
   lastMatterSaga,
   externalLinkSaga,
   citationsSaga,

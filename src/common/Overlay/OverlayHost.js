@@ -4,6 +4,9 @@ import styles from './styles';
 
 export const OverlayContext = createContext(null);
 
+/** Whether a dialog or a menu is open. */
+export const HasModalOverlayContext = createContext(false);
+
 /**
  * Draws every mounted Overlay above `children`, in mount order. It replaces the core Modal, which
  * on iPadOS presents one at a time and would cover toasts and the lock screen.
@@ -32,7 +35,9 @@ export function OverlayHost({children}) {
           hasModalOverlay ? 'no-hide-descendants' : 'auto'
         }
         style={styles.content}>
-        {children}
+        <HasModalOverlayContext value={hasModalOverlay}>
+          {children}
+        </HasModalOverlayContext>
       </View>
       {[...overlays].map(([id, {element, isModal}]) => (
         <View accessibilityViewIsModal={isModal} key={id} style={styles.layer}>

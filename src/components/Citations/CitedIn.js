@@ -10,12 +10,10 @@ import {Popover} from 'common/Popover/Popover';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {ExhibitBadge} from 'components/ExhibitBadge/ExhibitBadge';
-import {useWindowLayout} from 'hooks/useWindowLayout';
 import {formatNumber} from 'localization/format';
 import strings from 'localization/strings';
 import {selectCitingPages} from 'store/citations/selectors';
 import {citingPageRequested} from 'store/citations/slice';
-import {selectCurrentStopIndex} from 'store/hearingList/selectors';
 import {selectExhibitsById} from 'store/matter/selectors';
 import {selectOpenExhibit} from 'store/viewer/selectors';
 import {colors} from 'theme/colors';
@@ -73,11 +71,8 @@ function CitingPageList({citingPages, onSelect}) {
     });
 }
 
-function CitedInButton({label, citingPages}) {
+function CitedInButton({label, citingPages, isIconOnly}) {
   const dispatch = useDispatch();
-  const {isNarrow} = useWindowLayout();
-  // The footer then also holds the stop's controls.
-  const hasCurrentStop = useSelector(selectCurrentStopIndex) !== -1;
   const anchorRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
   const {citedIn, citedInCount} = strings.citations;
@@ -95,7 +90,7 @@ function CitedInButton({label, citingPages}) {
   };
   return (
     <View collapsable={false} ref={anchorRef}>
-      {isNarrow || hasCurrentStop ? (
+      {isIconOnly ? (
         <IconButton {...buttonProps} />
       ) : (
         <Button {...buttonProps} />
@@ -117,12 +112,17 @@ function CitedInButton({label, citingPages}) {
 }
 
 /** Lists the pages that cite the open exhibit. It is hidden if there are none. */
-export function CitedIn() {
+export function CitedIn({isIconOnly}) {
   const {id, label} = useSelector(selectOpenExhibit);
   const citingPages = useSelector(state => selectCitingPages(state, id));
   return (
     citingPages.length > 0 && (
-      <CitedInButton citingPages={citingPages} key={id} label={label} />
+      <CitedInButton
+        citingPages={citingPages}
+        isIconOnly={isIconOnly}
+        key={id}
+        label={label}
+      />
     )
   );
 }

@@ -16,7 +16,7 @@ import styles from './styles';
 const hasName = row => row.name.trim() !== '';
 const hasMinutes = row => /^\d+$/.test(row.minutes.trim());
 
-function AllotmentRow({row, showsErrors, onChange, onRemove}) {
+function AllotmentRow({row, hasRemoveColumn, showsErrors, onChange, onRemove}) {
   return (
     <View style={styles.formRow}>
       <TextField
@@ -36,13 +36,16 @@ function AllotmentRow({row, showsErrors, onChange, onRemove}) {
         style={styles.minutesField}
         value={row.minutes}
       />
-      {row.isRemovable && (
-        <IconButton
-          icon={Trash}
-          label={strings.clock.removeParty(row.name)}
-          onPress={onRemove}
-          style={styles.removeButton}
-        />
+      {hasRemoveColumn && (
+        <View style={styles.removeColumn}>
+          {row.isRemovable && (
+            <IconButton
+              icon={Trash}
+              label={strings.clock.removeParty(row.name)}
+              onPress={onRemove}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -96,6 +99,7 @@ export function AllotmentsDialog({onClose}) {
       title={strings.clock.allotments}>
       {rows.map(row => (
         <AllotmentRow
+          hasRemoveColumn={rows.some(other => other.isRemovable)}
           key={row.id}
           onChange={changedRow =>
             setRows(rows.map(other => (other === row ? changedRow : other)))

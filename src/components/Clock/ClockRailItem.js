@@ -7,14 +7,13 @@ import {Touchable} from 'common/Touchable/Touchable';
 import {formatDuration} from 'domain/clock';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
-import {selectRunningPartyId} from 'store/clock/slice';
+import {selectRunningParty} from 'store/clock/slice';
 import {
   panelClosed,
   selectOpenSheet,
   sheetClosed,
   sheetOpened,
 } from 'store/layout/slice';
-import {selectParties} from 'store/matter/selectors';
 import {colors} from 'theme/colors';
 import {ClockDigits} from './ClockDigits';
 import styles from './styles';
@@ -35,6 +34,7 @@ function RunningPartyTile({party, onPress}) {
       <Text
         color={isOvertime ? colors.white : colors.textOnNavy}
         numberOfLines={1}
+        style={styles.railPartyName}
         variant="footnote">
         {party.name}
       </Text>
@@ -53,9 +53,7 @@ export function ClockRailItem() {
   const dispatch = useDispatch();
   const {isCompact} = useWindowLayout();
   const isSheetOpen = useSelector(selectOpenSheet) === 'clock';
-  const runningParty = useSelector(state =>
-    selectParties(state).find(({id}) => id === selectRunningPartyId(state)),
-  );
+  const runningParty = useSelector(selectRunningParty);
 
   function toggleSheet() {
     if (isCompact) {

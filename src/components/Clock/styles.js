@@ -7,6 +7,7 @@ export default StyleSheet.create({
   digits: {flexDirection: 'row'},
   digit: {textAlign: 'center'},
   railTile: {padding: 4, gap: 2, backgroundColor: colors.navyRaised},
+  railPartyName: {maxWidth: 68},
   overtimeRailTile: {backgroundColor: colors.error},
   cards: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
   card: {
@@ -27,7 +28,7 @@ export default StyleSheet.create({
   allotment: {marginTop: 8, marginBottom: 12},
   formRow: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
   minutesField: {width: 104},
-  removeButton: {marginTop: 24},
+  removeColumn: {width: sizes.touchTarget, marginTop: 24},
   buttonRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   dayHeader: {
     paddingHorizontal: 12,

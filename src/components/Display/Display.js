@@ -18,9 +18,10 @@ function getFrameKey(frame) {
  * @param {object} props.pageCache
  * @param {object} props.channel From `useDisplayChannel`.
  * @param {Function} [props.onShown] Called with each new frame whose page has become visible.
+ * @param {Function} [props.onCleared] Called on unmount.
  * @param {Function} props.onError
  */
-export function Display({frame, onShown, ...pageProps}) {
+export function Display({frame, onShown, onCleared, ...pageProps}) {
   const [visibleFrame, setVisibleFrame] = useState(null);
   const visibleKey = visibleFrame && getFrameKey(visibleFrame);
   const isCurrentPageVisible = visibleKey === getFrameKey(frame);
@@ -29,11 +30,15 @@ export function Display({frame, onShown, ...pageProps}) {
   }
 
   const reportShown = useEffectEvent(() => onShown?.(visibleFrame));
+  const visiblePageKey = visibleFrame && getPageKey(visibleFrame);
   useEffect(() => {
-    if (visibleKey) {
+    if (visiblePageKey) {
       reportShown();
     }
-  }, [visibleKey]);
+  }, [visiblePageKey]);
+
+  const reportCleared = useEffectEvent(() => onCleared?.());
+  useEffect(() => () => reportCleared(), []);
 
   const frames =
     isCurrentPageVisible || !visibleFrame ? [frame] : [visibleFrame, frame];

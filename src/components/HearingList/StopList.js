@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {
   GestureDetector,
@@ -79,10 +79,18 @@ export function StopList({stops}) {
       ? lastMove.stopId
       : (currentStopId ?? stops[0].id);
 
+  const [isMeasured, setIsMeasured] = useState(false);
+  const revealRow = useEffectEvent(reorder.revealRow);
+  useEffect(() => {
+    // The next frame has the height of the expanded row.
+    const frameRequest = requestAnimationFrame(() => revealRow(currentStopId));
+    return () => cancelAnimationFrame(frameRequest);
+  }, [currentStopId, isMeasured]);
+
   return (
     <View collapsable={false} ref={reorder.frameRef} style={styles.fill}>
       <ScrollView {...reorder.scrollViewProps}>
-        <View role="list">
+        <View onLayout={() => setIsMeasured(true)} role="list">
           {stops.map((stop, index) => (
             <DraggableRow
               id={stop.id}

@@ -5,7 +5,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from 'common/IconButton/IconButton';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
-import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {stopOpenRequested, stopStepRequested} from 'store/hearingList/actions';
 import {
@@ -21,7 +20,6 @@ import styles from './styles';
 /** Names the current stop and the next. After a detour, a tap returns to the current stop. */
 function StopSummary({stops, index}) {
   const dispatch = useDispatch();
-  const {isNarrow} = useWindowLayout();
   const text = strings.hearingList;
   const [stop, nextStop] = stops.slice(index);
   const isOpen = useSelector(state => selectIsStopOpen(state, stop));
@@ -33,7 +31,7 @@ function StopSummary({stops, index}) {
       onPress={() =>
         dispatch(isOpen ? tabOpened('hearingList') : stopOpenRequested(stop.id))
       }
-      style={[styles.summary, isNarrow && styles.narrowSummary]}>
+      style={styles.summary}>
       <Text
         color={isOpen ? colors.text : colors.accent}
         numberOfLines={1}
@@ -56,7 +54,7 @@ function StopSummary({stops, index}) {
   );
 }
 
-export function StopNavigation() {
+export function StopNavigation({style}) {
   const dispatch = useDispatch();
   const stops = useSelector(selectStops);
   const index = useSelector(selectCurrentStopIndex);
@@ -64,7 +62,7 @@ export function StopNavigation() {
     return null;
   }
   return (
-    <View style={styles.navigation}>
+    <View style={[styles.navigation, style]}>
       <IconButton
         icon={ChevronLeft}
         isDisabled={index === 0}

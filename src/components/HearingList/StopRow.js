@@ -6,6 +6,7 @@ import {Button} from 'common/Button/Button';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {ExhibitBadge} from 'components/ExhibitBadge/ExhibitBadge';
+import {ExhibitStatus} from 'components/Exhibits/ExhibitStatus';
 import strings from 'localization/strings';
 import {
   presentFromStopRequested,
@@ -109,6 +110,7 @@ export function StopRow({
           <Text numberOfLines={2} weight="medium">
             {exhibit.title}
           </Text>
+          <ExhibitStatus exhibit={exhibit} />
           {isUnconfirmed && (
             <Text color={colors.warning} variant="caption" weight="medium">
               {strings.hearingList.earlierVersion}

@@ -29,12 +29,17 @@ export default StyleSheet.create({
   },
   stopNote: {minHeight: 24},
   stopButton: {alignSelf: 'flex-start', maxWidth: '100%', marginVertical: 4},
-  navigation: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  navigation: {
+    paddingHorizontal: 12,
+    borderColor: colors.divider,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   summary: {
-    width: 200,
+    flex: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  narrowSummary: {width: 120},
 });

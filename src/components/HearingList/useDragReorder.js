@@ -65,9 +65,7 @@ export function useDragReorder(ids, onDrop) {
       startPointerY: pointerY,
       index,
     });
-    frameRef.current.measureInWindow((x, top, width, height) =>
-      Object.assign(metrics, {top, height}),
-    );
+    frameRef.current.measureInWindow((x, top) => Object.assign(metrics, {top}));
     dragOffset.set(0);
     setDrag({fromIndex: index, toIndex: index, rowHeight: heights[index]});
   }
@@ -83,6 +81,23 @@ export function useDragReorder(ids, onDrop) {
     }
   }
 
+  /** Scrolls the least distance that brings the row `id` into view. */
+  function revealRow(id) {
+    const index = ids.indexOf(id);
+    const heights = ids
+      .slice(0, index + 1)
+      .map(rowId => heightsById.get(rowId));
+    const bottom = heights.reduce((sum, height) => sum + height, 0);
+    const y = Math.min(
+      bottom - heights[index],
+      Math.max(metrics.scrollY, bottom - metrics.height),
+    );
+    // `y` is NaN for an unknown `id`, and until the list and its rows are measured.
+    if (Number.isFinite(y) && y !== metrics.scrollY) {
+      scrollRef.current.scrollTo({y, animated: false});
+    }
+  }
+
   return {
     drag,
     dragOffset,
@@ -90,6 +105,8 @@ export function useDragReorder(ids, onDrop) {
     scrollViewProps: {
       ref: scrollRef,
       scrollEnabled: !drag,
+      onLayout: ({nativeEvent: {layout}}) =>
+        Object.assign(metrics, {height: layout.height}),
       scrollEventThrottle: 16,
       onContentSizeChange: (width, contentHeight) =>
         Object.assign(metrics, {contentHeight}),
@@ -100,6 +117,7 @@ export function useDragReorder(ids, onDrop) {
       },
     },
     setRowHeight: (id, height) => heightsById.set(id, height),
+    revealRow,
     startDrag,
     moveDrag: pointerY => Object.assign(metrics, {pointerY}),
     endDrag,

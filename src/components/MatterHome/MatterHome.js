@@ -20,7 +20,6 @@ import {Notes} from 'components/Notes/Notes';
 import {DisplayOutput} from 'components/Presenter/DisplayOutput';
 import {Search} from 'components/Search/Search';
 import {Viewer} from 'components/Viewer/Viewer';
-import {useBackButton} from 'hooks/useBackButton';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {
@@ -30,9 +29,10 @@ import {
   tabOpened,
 } from 'store/layout/slice';
 import {selectMatterId} from 'store/matter/selectors';
-import {matterClosed} from 'store/matter/slice';
 import {selectIsGuest} from 'store/workspace/slice';
+import {HardwareControls} from './HardwareControls';
 import styles from './styles';
+import {useLeaveMatter} from './useLeaveMatter';
 
 /** Rail order: exhibits, hearingList, chronology, search, notes. Each is `{name, icon, panel}`. */
 const TABS = [
@@ -48,6 +48,7 @@ function MatterRail() {
   const activeTab = useSelector(selectActiveTab);
   const isPanelOpen = useSelector(selectIsPanelOpen);
   const isGuest = useSelector(selectIsGuest);
+  const leaveMatter = useLeaveMatter();
   return (
     <Rail
       footer={
@@ -58,7 +59,7 @@ function MatterRail() {
             label={
               isGuest ? strings.matter.leaveSample : strings.matter.matters
             }
-            onPress={() => dispatch(matterClosed())}
+            onPress={leaveMatter}
           />
         </>
       }>
@@ -84,9 +85,9 @@ function MatterPanes() {
   const activeTab = useSelector(selectActiveTab);
   const isPanelOpen = useSelector(selectIsPanelOpen);
   const ActivePanel = TABS.find(tab => tab.name === activeTab)?.panel;
-  useBackButton(() => dispatch(matterClosed()));
   return (
     <View style={styles.panes}>
+      <HardwareControls />
       <DisplayChannelProvider>
         <Viewer />
         <DisplayOutput />

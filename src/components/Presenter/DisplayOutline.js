@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
+  useSharedValue,
 } from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import {useDisplayChannel} from 'components/Display/DisplayChannel';
@@ -48,22 +49,25 @@ export function DisplayOutline({pageKey}) {
     () => createDisplayLayout({pageSize, viewSize, rotation}),
     [pageSize, viewSize, rotation],
   );
+  // A stop that releases Hold animates the Viewer from a private zoom, which must not be sent.
+  const hasSettled = useSharedValue(false);
 
   useAnimatedReaction(
     () => viewport.value,
     currentViewport => {
-      if (followedPageKey.value !== pageKey) {
-        return;
-      }
       const isAtRest = isSameViewport(
         currentViewport,
         getRegionViewport(layout, region),
       );
-      gestureView.set(
-        isAtRest
-          ? null
-          : {pageKey, region: getViewportRegion(layout, currentViewport)},
-      );
+      if (isAtRest) {
+        hasSettled.set(true);
+        gestureView.set(null);
+      } else if (hasSettled.value && followedPageKey.value === pageKey) {
+        gestureView.set({
+          pageKey,
+          region: getViewportRegion(layout, currentViewport),
+        });
+      }
     },
   );
 

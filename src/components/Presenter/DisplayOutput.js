@@ -9,7 +9,7 @@ import {useStoreListener} from 'hooks/useStoreListener';
 import {selectDisplay} from 'store/display/slice';
 import {selectPresentationFrame} from 'store/presentation/selectors';
 import {displayRenderFailed} from 'store/presentation/slice';
-import {pageShown} from 'store/shownPages/slice';
+import {displayCleared, pageShown} from 'store/shownPages/slice';
 import {useDisplayPrefetch} from './usePrefetch';
 
 const selectOutput = createSelector(
@@ -33,6 +33,7 @@ export function DisplayOutput() {
           channel={channel}
           display={output.display}
           frame={output.frame}
+          onCleared={() => dispatch(displayCleared())}
           onError={() => dispatch(displayRenderFailed())}
           onShown={({exhibitId, page}) =>
             dispatch(pageShown({exhibitId, page}))

@@ -45,12 +45,13 @@ function BarControls({status, isHeld, isCallOut, canPresent, pageName}) {
     case 'paused':
       return renderButton(text.resume, Play, presentationResumed(), true);
     case 'blank':
+      // The last button replaces Blank, so a double tap there must not show the private page.
       return (
         <>
+          {showButton}
           {isHeld &&
             pageName &&
             renderButton(text.showAgain(pageName), Play, blankToggled())}
-          {showButton}
         </>
       );
     case 'held':

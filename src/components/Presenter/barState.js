@@ -9,9 +9,12 @@ import {selectDisplay} from 'store/display/slice';
 import {selectExhibitById} from 'store/matter/selectors';
 import {
   selectChosenFrame,
+  selectIsDisplayLoading,
+  selectIsLive,
   selectOutputFrame,
   selectPresentation,
 } from 'store/presentation/selectors';
+import {selectVisiblePage} from 'store/shownPages/slice';
 import {colors} from 'theme/colors';
 
 const APPEARANCE_BY_STATUS = {
@@ -38,18 +41,33 @@ function selectStatus(state) {
   return isHeld ? 'held' : 'following';
 }
 
-function getMessage(status, isRehearsal, pageName) {
+function selectPageName(state, location) {
+  const exhibit = selectExhibitById(state, location?.exhibitId);
+  return exhibit && strings.common.pageName(exhibit, location.page);
+}
+
+/** Until the display has drawn the chosen page, the message names the page that it still shows. */
+function selectMessage(state, status) {
   const text = strings.presenter;
-  const seesPage = (isRehearsal ? text.wouldSee : text.sees)(pageName);
-  const seesBlank = isRehearsal ? text.wouldSeeBlank : text.seesBlank;
-  return {
-    ready: seesBlank,
-    following: seesPage,
-    held: text.onHold(seesPage),
-    blank: seesBlank,
-    paused: text.paused(seesBlank),
-    disconnected: text.disconnected,
-  }[status];
+  const isLoading = selectIsDisplayLoading(state);
+  const isRehearsal = selectPresentation(state).mode === 'rehearsal';
+  const pageName = selectPageName(
+    state,
+    isLoading ? selectVisiblePage(state) : selectOutputFrame(state),
+  );
+  const sentence = (isRehearsal ? text.wouldSee : text.sees)(
+    pageName ?? text.blankScreen,
+  );
+  if (isLoading) {
+    return text.loading(sentence);
+  }
+  return (
+    {
+      held: text.onHold(sentence),
+      paused: text.paused(sentence),
+      disconnected: text.disconnected,
+    }[status] ?? sentence
+  );
 }
 
 /** Returns the flat object that PresenterBar renders, or null when there is no bar. */
@@ -60,22 +78,19 @@ export function selectBarState(state) {
   }
   const {mode, isHeld, callOutRegion} = selectPresentation(state);
   const display = selectDisplay(state);
-  const frame = selectChosenFrame(state);
-  const pageName =
-    frame &&
-    strings.common.pageName(
-      selectExhibitById(state, frame.exhibitId),
-      frame.page,
-    );
   const isRehearsal = mode === 'rehearsal';
+  // With the name, the other messages would wrap in a narrow Viewer.
+  const namesDisplay =
+    status === 'ready' ||
+    (selectIsLive(state) && !selectIsDisplayLoading(state));
   const {icon, color} = APPEARANCE_BY_STATUS[status];
   return {
     status,
     icon,
     color: isRehearsal && status === 'following' ? colors.info : color,
-    message: getMessage(status, isRehearsal, pageName),
-    displayName: isRehearsal ? null : display?.name,
-    pageName,
+    message: selectMessage(state, status),
+    displayName: namesDisplay ? display.name : null,
+    pageName: selectPageName(state, selectChosenFrame(state)),
     isHeld,
     isCallOut: callOutRegion !== null,
     canPresent: isRehearsal && display !== null,

@@ -30,7 +30,9 @@ export default StyleSheet.create({
   barText: {flex: 1},
   barControls: {
     maxWidth: '100%',
+    marginLeft: 'auto',
     flexDirection: 'row',
+    justifyContent: 'flex-end',
     flexWrap: 'wrap',
     gap: 8,
   },

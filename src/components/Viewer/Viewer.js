@@ -4,11 +4,12 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {LoadingState} from 'common/LoadingState/LoadingState';
-import {useChangeEffect} from 'hooks/useChangeEffect';
+import {ClockSheet} from 'components/Clock/ClockSheet';
 import {RehearsalPreview} from 'components/Presenter/RehearsalPreview';
+import {useChangeEffect} from 'hooks/useChangeEffect';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
-import {panelClosed} from 'store/layout/slice';
+import {panelClosed, selectOpenSheet} from 'store/layout/slice';
 import {selectExhibits} from 'store/matter/selectors';
 import {
   selectGoToFocusCount,
@@ -50,6 +51,7 @@ function NoPage() {
 export function Viewer() {
   const exhibit = useSelector(selectOpenExhibit);
   const page = useSelector(state => selectLocation(state)?.page);
+  const isClockOpen = useSelector(selectOpenSheet) === 'clock';
   const windowWidth = useWindowLayout().width;
   const [measuredWidth, setMeasuredWidth] = useState(null);
   const width = measuredWidth ?? windowWidth;
@@ -84,6 +86,7 @@ export function Viewer() {
       ) : (
         <NoPage />
       )}
+      {isClockOpen && <ClockSheet />}
     </View>
   );
 }

@@ -1,10 +1,7 @@
 import {useSelector} from 'react-redux';
 import {CitationLinks} from 'components/Citations/CitationLinks';
-import {CitedIn} from 'components/Citations/CitedIn';
 import {RecognitionBar} from 'components/Citations/RecognitionBar';
-import {ClockSheet} from 'components/Clock/ClockSheet';
 import {EarlierMarkupsBanner} from 'components/EarlierMarkups/EarlierMarkupsBanner';
-import {StopNavigation} from 'components/HearingList/StopNavigation';
 import {StopNoteDialog} from 'components/HearingList/StopNoteDialog';
 import {PageMarkups} from 'components/Markup/PageMarkups';
 import {UnsavedWorkBanner} from 'components/Markup/UnsavedWorkBanner';
@@ -57,22 +54,11 @@ export function ViewerPrimaryAction() {
   return <PresentButton />;
 }
 
-/** Beside Back, at the right of the page strip. */
-export function ViewerFooterActions() {
-  return (
-    <>
-      <CitedIn />
-      <StopNavigation />
-    </>
-  );
-}
-
 /** Bottom sheets and dialogs. */
 export function ViewerSheets() {
   const openSheet = useSelector(selectOpenSheet);
   return (
     <>
-      {openSheet === 'clock' && <ClockSheet />}
       {openSheet === 'shownToday' && <ShownTodaySheet />}
       {openSheet === 'note' && <NoteSheet />}
       <SharePageDialog />

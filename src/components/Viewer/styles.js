@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors} from 'theme/colors';
 
 export default StyleSheet.create({
+  fill: {flex: 1},
   viewer: {flex: 1, minWidth: 0, backgroundColor: colors.card},
   header: {
     paddingLeft: 16,
@@ -27,13 +28,15 @@ export default StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  footer: {
+  footer: {borderTopWidth: 1, borderTopColor: colors.divider},
+  wideFooter: {flexDirection: 'row'},
+  pageControls: {
     paddingRight: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
   },
+  stopColumn: {width: 344, borderLeftWidth: 1},
+  stopRow: {paddingVertical: 4, borderTopWidth: 1},
   backButton: {maxWidth: '45%', flexShrink: 1},
 });

@@ -14,6 +14,7 @@ export default {
   allotted: minutes => `${minutes} min allotted`,
   noLimit: 'No time limit',
   noParties: 'This matter has no parties yet. Add them under Allotments.',
+  stillRunning: name => `The clock is still running for ${name}.`,
   loadFailed: 'The hearing clock could not be read.',
   saveFailed: 'The change to the clock was not saved.',
 

@@ -31,6 +31,8 @@ export default {
   confirmPage: 'This is the right page',
   checkReplacedPage:
     'This exhibit was replaced after the stop was made. Check the page before you show it.',
+  checkWithdrawnExhibit:
+    'This exhibit has been withdrawn from the bundle. Check before you show it.',
   lists: 'Hearing lists',
   newList: 'New list',
   renameList: 'Rename list',
@@ -46,6 +48,5 @@ export default {
   next: pageName => `Next: ${pageName}`,
   lastStop: 'Last stop',
   saveFailed: 'The change to the hearing list was not saved.',
-  saveNoteFailed: 'The note on this stop was not saved.',
   savePositionFailed: 'Your place in the hearing list was not saved.',
 };

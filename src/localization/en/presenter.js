@@ -5,9 +5,9 @@ export default {
   stop: 'Stop',
   stopPresenting: 'Stop presenting',
   sees: pageName => `The tribunal sees ${pageName}`,
-  seesBlank: 'The tribunal sees a blank screen',
   wouldSee: pageName => `Rehearsal: the tribunal would see ${pageName}`,
-  wouldSeeBlank: 'Rehearsal: the tribunal would see a blank screen',
+  blankScreen: 'a blank screen',
+  loading: status => `Loading. ${status}`,
   onHold: status => `On hold. ${status}`,
   paused: status => `Paused. ${status}`,
   disconnected:
@@ -27,6 +27,7 @@ export default {
   hideAgain: 'Hide again',
   renderFailed:
     'That page could not be drawn on the display, so the display is blank.',
+  stopBeforeLeaving: 'Tap Stop to end the presentation before you go back.',
   rehearsalPreview: 'What the tribunal would see',
 
   connectTitle: 'Connect the tribunal’s display',

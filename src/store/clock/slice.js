@@ -1,4 +1,5 @@
 import {createAction, createSlice} from '@reduxjs/toolkit';
+import {selectParties} from 'store/matter/selectors';
 
 // None of these is an edit action: the clock works in a read-only matter, so that no hearing stops.
 
@@ -29,4 +30,7 @@ export const {runsLoaded} = slice.actions;
 export const selectClockRuns = state => state.clock.runs;
 export const selectRunningPartyId = state =>
   selectClockRuns(state).find(run => run.endedAt === null)?.partyId ?? null;
+export const selectRunningParty = state =>
+  selectParties(state).find(({id}) => id === selectRunningPartyId(state)) ??
+  null;
 export default slice.reducer;

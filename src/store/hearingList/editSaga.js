@@ -2,11 +2,12 @@ import {call, getContext, put, select, takeEvery} from 'redux-saga/effects';
 import {
   deleteHearingList,
   saveHearingList,
-  saveStopNote,
 } from 'database/hearingListRepository';
 import strings from 'localization/strings';
-import {callRepository, showFailure, withFailureToast} from 'store/effects';
+import {callRepository, showFailure} from 'store/effects';
 import {callMatterRepository} from 'store/matter/effects';
+import {selectMatterId} from 'store/matter/selectors';
+import {writeQueued} from 'store/pendingWrites/slice';
 import {toastShown} from 'store/toast/slice';
 import {
   selectLocation,
@@ -133,7 +134,8 @@ function* deleteList({payload: list}) {
 }
 
 function* saveNote({payload: {stopId, note}}) {
-  yield call(callRepository, saveStopNote, stopId, note);
+  const matterId = yield select(selectMatterId);
+  yield put(writeQueued({stopNotes: [{id: stopId, matterId, note}]}));
 }
 
 /** After a failed write, the screen returns to what the database holds. */
@@ -156,9 +158,5 @@ export function* watchListEdits() {
   yield takeEvery(stopRestoreRequested, withReloadOnFailure(restoreStop));
   yield takeEvery(listSaveRequested, withReloadOnFailure(saveList));
   yield takeEvery(listDeleteRequested, withReloadOnFailure(deleteList));
-  // A note that failed to save stays on screen, and the next keystroke writes all of it again.
-  yield takeEvery(
-    stopNoteChanged,
-    withFailureToast(saveNote, strings.hearingList.saveNoteFailed),
-  );
+  yield takeEvery(stopNoteChanged, saveNote);
 }

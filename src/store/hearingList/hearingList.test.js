@@ -1,5 +1,14 @@
 import {ErrorCode} from 'services/errorCodes';
 import {selectMatter} from 'store/matter/selectors';
+import {
+  matterClosed,
+  matterOpenRequested,
+  matterRefreshed,
+} from 'store/matter/slice';
+import {
+  selectHasWriteFailed,
+  writeRetryRequested,
+} from 'store/pendingWrites/slice';
 import {selectPresentationFrame} from 'store/presentation/selectors';
 import {DISPLAY} from 'store/presentation/testing/presenter';
 import {selectToast} from 'store/toast/slice';
@@ -8,6 +17,7 @@ import {regionChanged} from 'store/viewer/slice';
 import {
   importDemoBundle,
   openDemoMatter,
+  waitForMatter,
 } from '../../../dev/testing/openDemoMatter';
 import {
   listDeleteRequested,
@@ -164,4 +174,56 @@ test('a failed write is reported, and the list returns to what is stored', async
   await app.waitForState(state => selectListsStatus(state) === 'ready');
 
   expect(getStopPages()).toEqual([1, 2, 3]);
+});
+
+test('Undo is no longer offered once the matter closes', async () => {
+  app.dispatch(stopRemoveRequested(getStopId(1)));
+  await waitForToast('Stop removed');
+
+  app.dispatch(matterClosed());
+
+  expect(app.select(selectToast)).toBeNull();
+});
+
+test('the next stop does not reach the display if its exhibit is withdrawn', async () => {
+  await addStop('C-12', 4);
+  const contents = app.store.getState().matter;
+  const exhibits = contents.exhibits.map(exhibit => ({
+    ...exhibit,
+    isWithdrawn: exhibit.label === 'C-12',
+  }));
+  app.dispatch(matterRefreshed({...contents, exhibits}));
+  app.services.externalDisplay.connect(DISPLAY);
+  app.dispatch(presentFromStopRequested(getStopId(2)));
+
+  app.dispatch(stopStepRequested(1));
+
+  expect(app.select(selectPresentationFrame).page).toBe(3);
+  expect(app.select(selectToast).message).toContain('withdrawn');
+});
+
+describe('a note whose write failed', () => {
+  beforeEach(async () => {
+    app.services.database.failNextWrite(ErrorCode.DISK_FULL);
+    app.dispatch(stopNoteChanged({stopId: getStopId(1), note: 'Who decided?'}));
+    await app.waitForState(selectHasWriteFailed);
+  });
+
+  test('is still shown after the matter is reopened', async () => {
+    const matterId = app.select(selectMatter).id;
+
+    app.dispatch(matterClosed());
+    app.dispatch(matterOpenRequested({matterId}));
+    await waitForMatter(app);
+
+    expect(app.select(selectStops)[1].note).toBe('Who decided?');
+  });
+
+  test('is stored by Try again', async () => {
+    app.dispatch(writeRetryRequested());
+
+    app = await app.restart();
+
+    expect(app.select(selectStops)[1].note).toBe('Who decided?');
+  });
 });

@@ -14,8 +14,9 @@ import {NavigationCause} from 'domain/navigationCause';
 import strings from 'localization/strings';
 import {withFailureToast} from 'store/effects';
 import {callMatterRepository} from 'store/matter/effects';
-import {selectMatterId} from 'store/matter/selectors';
+import {selectExhibitById, selectMatterId} from 'store/matter/selectors';
 import {matterClosed, matterOpened} from 'store/matter/slice';
+import {selectPendingWrites} from 'store/pendingWrites/slice';
 import {presentRequested} from 'store/presentation/slice';
 import {toastShown} from 'store/toast/slice';
 import {pageOpened, pageRequested} from 'store/viewer/slice';
@@ -43,6 +44,16 @@ import {
 
 const POSITION_STATE = 'hearingListPosition';
 
+function applyUnsavedNotes(lists, {stopNotes}) {
+  return lists.map(list => ({
+    ...list,
+    stops: list.stops.map(stop => ({
+      ...stop,
+      note: stopNotes[stop.id]?.note ?? stop.note,
+    })),
+  }));
+}
+
 function* loadLists() {
   if (!(yield select(selectMatterId))) {
     return;
@@ -59,7 +70,10 @@ function* loadLists() {
       const name = strings.hearingList.defaultName;
       lists.push({id: crypto.randomUUID(), name, stops: []});
     }
-    yield put(listsLoaded({lists, position}));
+    const pending = yield select(selectPendingWrites);
+    yield put(
+      listsLoaded({lists: applyUnsavedNotes(lists, pending), position}),
+    );
   } catch {
     yield put(listsLoadFailed());
   }
@@ -72,12 +86,22 @@ function* savePosition() {
   });
 }
 
-/** Returns whether the Viewer now shows the page that the stop was made on. */
+/** Returns why `stop` must be checked before the tribunal sees it, or null. */
+function selectStopWarning(state, stop) {
+  if (selectExhibitById(state, stop.exhibitId)?.isWithdrawn) {
+    return strings.hearingList.checkWithdrawnExhibit;
+  }
+  return selectIsStopUnconfirmed(state, stop)
+    ? strings.hearingList.checkReplacedPage
+    : null;
+}
+
+/** Returns whether the stop may be presented without a check. */
 function* openStop({payload: stopId}) {
   const stop = yield select(selectStopById, stopId);
-  const isUnconfirmed = yield select(selectIsStopUnconfirmed, stop);
+  const warning = yield select(selectStopWarning, stop);
   const {exhibitId, page, region} = stop;
-  if (isUnconfirmed) {
+  if (warning) {
     const cause = NavigationCause.UNCONFIRMED_STOP;
     yield put(pageRequested({exhibitId, page, cause}));
   } else {
@@ -87,10 +111,10 @@ function* openStop({payload: stopId}) {
   // An earlier change of the store would make the tablet render before the display.
   yield take(pageOpened);
   yield put(currentStopChanged(stopId));
-  if (isUnconfirmed) {
-    yield put(toastShown({message: strings.hearingList.checkReplacedPage}));
+  if (warning) {
+    yield put(toastShown({message: warning}));
   }
-  return !isUnconfirmed;
+  return !warning;
 }
 
 function* stepToStop({payload: step}) {

@@ -1,5 +1,6 @@
 import {call, getContext, put, select, takeEvery} from 'redux-saga/effects';
 
+import {buildStopNoteWrite} from 'database/hearingListRepository';
 import {buildMarkupWrite} from 'database/markupRepository';
 import {buildNoteWrite} from 'database/noteRepository';
 import strings from 'localization/strings';
@@ -22,6 +23,7 @@ function* writePendingRecords(action) {
     yield call(database.executeBatch, [
       ...Object.values(pending.markups).map(buildMarkupWrite),
       ...Object.values(pending.notes).map(buildNoteWrite),
+      ...Object.values(pending.stopNotes).map(buildStopNoteWrite),
     ]);
   } catch (error) {
     // A banner stays while the failure lasts, so typing does not raise a toast at every key.

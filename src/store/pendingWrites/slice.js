@@ -4,7 +4,7 @@ import {matterDeleted} from 'store/matters/slice';
 
 export const writeRetryRequested = createAction('pendingWrites/retryRequested');
 
-const TABLES = ['markups', 'notes'];
+const TABLES = ['markups', 'notes', 'stopNotes'];
 
 function removeRecords(state, isRemoved) {
   TABLES.forEach(table =>
@@ -23,9 +23,9 @@ function removeRecords(state, isRemoved) {
  */
 const slice = createSlice({
   name: 'pendingWrites',
-  initialState: {markups: {}, notes: {}, hasFailed: false},
+  initialState: {markups: {}, notes: {}, stopNotes: {}, hasFailed: false},
   reducers: {
-    /** Payload: `{markups?, notes?}`, lists of records. A marking with `deleted` is a deletion. */
+    /** Payload: `{markups?, notes?, stopNotes?}`, lists of records. A marking with `deleted` is a deletion. */
     writeQueued(state, {payload}) {
       TABLES.forEach(table =>
         payload[table]?.forEach(record => {

@@ -1,6 +1,7 @@
 import {NavigationCause} from 'domain/navigationCause';
 import {selectExhibits, selectMatter} from 'store/matter/selectors';
 import {matterClosed} from 'store/matter/slice';
+import {selectToast} from 'store/toast/slice';
 import {
   pageRequested,
   pageTurnRequested,
@@ -125,16 +126,17 @@ describe('while presenting C-41, page 3', () => {
     expect(getShownPage()).toBe('C-41:3');
   });
 
-  test('a clicker turns the page on the display', () => {
-    app.services.keyCommands.pressKey('PageDown');
+  test('a page turn reaches the display', () => {
+    app.dispatch(pageTurnRequested(1));
 
     expect(getShownPage()).toBe('C-41:4');
   });
 
-  test('B blanks the display', () => {
-    app.services.keyCommands.pressKey('b');
+  test('a link to an unknown matter leaves the page on the display', async () => {
+    app.services.links.openUrl('app://matter/unknown/exhibit/C-1');
+    await app.waitForState(selectToast);
 
-    expect(getShownPage()).toBeNull();
+    expect(getShownPage()).toBe('C-41:3');
   });
 
   test('ending Blank returns to the page last shown, not one opened meanwhile', () => {

@@ -1,17 +1,7 @@
-import {getPageKey} from 'domain/markup/content';
-import {selectShownPageCount} from 'store/shownPages/slice';
-import {selectPresentationFrame} from './selectors';
+import {selectIsDisplayLoading} from './selectors';
 
 /** Long enough for the display to load a prefetched image. */
 export const MAX_TABLET_DELAY_MS = 100;
-
-function getDisplayProgress(state) {
-  const frame = selectPresentationFrame(state);
-  return {
-    pageKey: frame && getPageKey(frame),
-    shownCount: selectShownPageCount(state),
-  };
-}
 
 /**
  * Returns `store` for React. When the display gets a new page, subscribers are not notified until
@@ -21,7 +11,7 @@ function getDisplayProgress(state) {
  */
 export function prioritizeDisplay(store) {
   function subscribe(listener) {
-    let progress = getDisplayProgress(store.getState());
+    let isLoading = selectIsDisplayLoading(store.getState());
     let timer = null;
 
     function notify() {
@@ -31,15 +21,11 @@ export function prioritizeDisplay(store) {
     }
 
     const unsubscribe = store.subscribe(() => {
-      const previous = progress;
-      progress = getDisplayProgress(store.getState());
-      if (progress.pageKey && progress.pageKey !== previous.pageKey) {
-        timer ??= setTimeout(notify, MAX_TABLET_DELAY_MS);
-      } else if (
-        !timer ||
-        !progress.pageKey ||
-        progress.shownCount !== previous.shownCount
-      ) {
+      const wasLoading = isLoading;
+      isLoading = selectIsDisplayLoading(store.getState());
+      if (isLoading && !wasLoading) {
+        timer = setTimeout(notify, MAX_TABLET_DELAY_MS);
+      } else if (!isLoading || !timer) {
         notify();
       }
     });

@@ -1,4 +1,5 @@
 import {pageShown} from 'store/shownPages/slice';
+import {selectLocation} from 'store/viewer/selectors';
 import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
 import {prioritizeDisplay, MAX_TABLET_DELAY_MS} from './prioritizeDisplay';
 import {presentRequested} from './slice';
@@ -27,13 +28,14 @@ describe('after a page change that reaches the display', () => {
   beforeEach(() => {
     app.services.externalDisplay.connect(DISPLAY);
     app.dispatch(presentRequested());
+    app.dispatch(pageShown(app.select(selectLocation)));
     prioritizeDisplay(app.store).subscribe(listener);
     app.openPage('C-41', 3);
     listener.mockClear();
   });
 
   test('subscribers are notified when the display has drawn the page', () => {
-    app.dispatch(pageShown({exhibitId: app.getExhibit('C-41').id, page: 3}));
+    app.dispatch(pageShown(app.select(selectLocation)));
 
     expect(listener).toHaveBeenCalledTimes(1);
   });

@@ -5,6 +5,7 @@ import {selectDisplay} from 'store/display/slice';
 import {selectIsMatterLocked} from 'store/lock/selectors';
 import {selectPageMarkups} from 'store/markup/selectors';
 import {selectExhibitById} from 'store/matter/selectors';
+import {selectVisiblePage} from 'store/shownPages/slice';
 import {
   selectLocation,
   selectOpenExhibit,
@@ -106,6 +107,12 @@ export const selectIsLive = state =>
   !state.presentation.isHeld && selectPresentationFrame(state) !== null;
 
 export function selectIsPageOnDisplay(state, {exhibitId, page}) {
+  const visiblePage = selectVisiblePage(state);
+  return visiblePage?.exhibitId === exhibitId && visiblePage.page === page;
+}
+
+/** Whether the display has been given a page that it has not drawn yet. */
+export function selectIsDisplayLoading(state) {
   const frame = selectPresentationFrame(state);
-  return frame?.exhibitId === exhibitId && frame.page === page;
+  return frame !== null && !selectIsPageOnDisplay(state, frame);
 }

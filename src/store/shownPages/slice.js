@@ -1,26 +1,29 @@
 import {createAction, createSlice} from '@reduxjs/toolkit';
 
-/** The display has drawn a page. Payload: `{exhibitId, page}`. */
-export const pageShown = createAction('shownPages/pageShown');
-
 export const shownPagesRequested = createAction('shownPages/requested');
 
 const slice = createSlice({
   name: 'shownPages',
-  /** `entries` holds today's log, and is null until it has been read. */
-  initialState: {entries: null, shownCount: 0},
+  initialState: {
+    /** Today's log, or null until it has been read. */
+    entries: null,
+    /** The `{exhibitId, page}` that the display has drawn. It lags the frame while a page loads. */
+    visiblePage: null,
+  },
   reducers: {
     shownPagesLoaded(state, {payload: entries}) {
       state.entries = entries;
     },
+    pageShown(state, {payload: visiblePage}) {
+      state.visiblePage = visiblePage;
+    },
+    displayCleared(state) {
+      state.visiblePage = null;
+    },
   },
-  extraReducers: builder =>
-    builder.addCase(pageShown, state => {
-      state.shownCount += 1;
-    }),
 });
 
-export const {shownPagesLoaded} = slice.actions;
+export const {shownPagesLoaded, pageShown, displayCleared} = slice.actions;
 export const selectShownPages = state => state.shownPages.entries;
-export const selectShownPageCount = state => state.shownPages.shownCount;
+export const selectVisiblePage = state => state.shownPages.visiblePage;
 export default slice.reducer;

@@ -1,4 +1,6 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {matterClosed, matterOpened} from 'store/matter/slice';
+import {workspaceRequested} from 'store/workspace/slice';
 
 /**
  * @typedef {object} Toast
@@ -18,6 +20,16 @@ const slice = createSlice({
       state.current = null;
     },
   },
+  // A button's action applies to the open matter, so it must not outlast the matter.
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(matterOpened, matterClosed, workspaceRequested),
+      state => {
+        if (state.current?.button) {
+          state.current = null;
+        }
+      },
+    ),
 });
 
 export const {toastShown, toastCleared} = slice.actions;

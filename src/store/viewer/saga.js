@@ -141,14 +141,14 @@ function* restoreViewer({payload: {matter, target}}) {
   }
 }
 
-/** A new revision may have shortened or removed the open exhibit, or a target of Back. */
+/** A refresh may shorten or remove the open exhibit or a target of Back, or add the first exhibit. */
 function* followRefresh() {
   const exhibitsById = yield select(selectExhibitsById);
   const hasPage = position =>
     position.page <= exhibitsById.get(position.exhibitId)?.pageCount;
   yield put(backStackPruned((yield select(selectBackStack)).filter(hasPage)));
   const location = yield select(selectLocation);
-  if (location && !hasPage(location)) {
+  if (!location || !hasPage(location)) {
     yield call(restorePosition, location);
   }
 }

@@ -176,3 +176,13 @@ test('a series of failed saves of the position is reported once', async () => {
   expect(firstToast.tone).toBe('error');
   expect(app.select(selectToast)).toBe(firstToast);
 });
+
+test('the first exhibit that is added to an empty matter opens', async () => {
+  const app = await openSampleAt('C-41', 3);
+  const contents = app.store.getState().matter;
+  app.store.dispatch(matterRefreshed({...contents, exhibits: []}));
+
+  app.store.dispatch(matterRefreshed(contents));
+
+  expect(describePosition(app)).toBe('C-2 p1');
+});
