@@ -220,6 +220,25 @@ test.describe('in an editable matter', () => {
     expect(await imageWidths.evaluate(widths => widths.size)).toBe(1);
   });
 
+  test('the next stop is preloaded on the tablet, and is not in the display’s document', async ({
+    app,
+    page,
+  }) => {
+    await addStops(page, [
+      ['C-12', 4],
+      ['C-41', 3],
+    ]);
+    const displayPage = await app.connectDisplay();
+
+    await pressButton(page, 'Present from here');
+    await waitForDisplayedPage(app, displayPage, 'C-12', 4);
+
+    await expect(
+      page.getByTestId('image-preloader').locator('img'),
+    ).toHaveCount(3);
+    await expect(displayPage.locator('img')).toHaveCount(1);
+  });
+
   test('a dialog stops the clicker', async ({app, page}) => {
     await presentPage(app, 'C-41', 3);
     await pressButton(page, 'Clock');

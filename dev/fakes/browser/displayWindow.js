@@ -1,3 +1,4 @@
+import {useSyncExternalStore} from 'react';
 import {createRoot} from 'react-dom/client';
 import {DISPLAYS} from '../externalDisplay';
 
@@ -24,6 +25,11 @@ function mirrorStylesheet(displayDocument) {
   return () => observer.disconnect();
 }
 
+/** Subscribes as the adapter's root does, so that both render with the same priority. */
+function DisplayRoot({externalDisplay: {subscribeToElement, getElement}}) {
+  return useSyncExternalStore(subscribeToElement, getElement);
+}
+
 /** Shows the fake external display in a second browser window, with a React root of its own. */
 export function createDisplayWindow(externalDisplay) {
   let attachment = null;
@@ -45,9 +51,7 @@ export function createDisplayWindow(externalDisplay) {
     }
     const root = createRoot(displayWindow.document.getElementById('root'));
     const stopMirroring = mirrorStylesheet(displayWindow.document);
-    const unsubscribe = externalDisplay.subscribeToElement(element =>
-      root.render(element),
-    );
+    root.render(<DisplayRoot externalDisplay={externalDisplay} />);
     const reportSize = () =>
       externalDisplay.connect({
         name: displayWindow.name,
@@ -62,7 +66,6 @@ export function createDisplayWindow(externalDisplay) {
       release() {
         displayWindow.onresize = null;
         displayWindow.onpagehide = null;
-        unsubscribe();
         stopMirroring();
         root.unmount();
         externalDisplay.disconnect();

@@ -32,9 +32,12 @@ export function Display({frame, onShown, onCleared, ...pageProps}) {
   const reportShown = useEffectEvent(() => onShown?.(visibleFrame));
   const visiblePageKey = visibleFrame && getPageKey(visibleFrame);
   useEffect(() => {
-    if (visiblePageKey) {
-      reportShown();
+    if (!visiblePageKey) {
+      return undefined;
     }
+    // The report renders the tablet, which in this task would delay the mounting of the page.
+    const timer = setTimeout(() => reportShown());
+    return () => clearTimeout(timer);
   }, [visiblePageKey]);
 
   const reportCleared = useEffectEvent(() => onCleared?.());

@@ -1,4 +1,10 @@
-import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {Image} from 'react-native';
 import {getImageRequests, getRequestKey, getSourceKey} from 'domain/pageImage';
 import {PageBox} from './PageBox';
@@ -86,7 +92,8 @@ function BufferedImages({source, region, onReady, ...imageProps}) {
   const isReady = buffers.every(buffer => buffer.isLoaded);
   const reportReady = useEffectEvent(() => onReady?.());
 
-  useEffect(() => {
+  // A layout effect lets the parent reveal the page in the task in which it was decoded.
+  useLayoutEffect(() => {
     if (isReady) {
       reportReady();
     }

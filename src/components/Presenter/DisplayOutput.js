@@ -10,6 +10,7 @@ import {selectDisplay} from 'store/display/slice';
 import {selectPresentationFrame} from 'store/presentation/selectors';
 import {displayRenderFailed} from 'store/presentation/slice';
 import {displayCleared, pageShown} from 'store/shownPages/slice';
+import {ImagePreloader} from './ImagePreloader';
 import {useDisplayPrefetch} from './usePrefetch';
 
 const selectOutput = createSelector(
@@ -24,7 +25,8 @@ export function DisplayOutput() {
   const {externalDisplay} = useServices();
   const pageCache = usePageCache();
   const channel = useDisplayChannel();
-  useDisplayPrefetch(useSelector(selectDisplay));
+  const display = useSelector(selectDisplay);
+  useDisplayPrefetch(display);
 
   useStoreListener(selectOutput, output =>
     externalDisplay.render(
@@ -45,5 +47,5 @@ export function DisplayOutput() {
   );
   useEffect(() => () => externalDisplay.render(null), [externalDisplay]);
 
-  return null;
+  return display && <ImagePreloader display={display} />;
 }

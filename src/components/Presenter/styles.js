@@ -63,6 +63,8 @@ export default StyleSheet.create({
     backgroundColor: colors.black,
   },
   previewCaption: {paddingTop: 4, textAlign: 'center'},
+  preloader: {position: 'absolute', opacity: 0, pointerEvents: 'none'},
+  preloadedImage: {width: 1, height: 1},
   shownList: {maxHeight: 264},
   shownRow: {
     minHeight: sizes.touchTarget,

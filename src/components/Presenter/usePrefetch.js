@@ -17,7 +17,7 @@ function getViewerView(viewSize, {rotation, region}, pageSize) {
   return {layout, region, pixelRatio: PixelRatio.get()};
 }
 
-function getDisplayView(display, {rotation, region}, pageSize) {
+export function getDisplayView(display, {rotation, region}, pageSize) {
   const layout = createDisplayLayout({pageSize, viewSize: display, rotation});
   return {
     layout,

@@ -14,6 +14,7 @@ import {NavigationCause} from 'domain/navigationCause';
 import strings from 'localization/strings';
 import {callRepository, withFailureToast} from 'store/effects';
 import {matterRefreshed} from 'store/matter/slice';
+import {waitForDisplay} from 'store/presentation/prioritizeDisplay';
 import {toastShown} from 'store/toast/slice';
 import {selectLocation, selectOpenExhibit} from 'store/viewer/selectors';
 import {pageOpened, pageRequested} from 'store/viewer/slice';
@@ -26,6 +27,7 @@ import {
 } from './slice';
 
 function* loadCitations() {
+  yield call(waitForDisplay);
   const exhibit = yield select(selectOpenExhibit);
   if (!exhibit) {
     return;

@@ -12,11 +12,12 @@ import {listHearingLists} from 'database/hearingListRepository';
 import {findMatterState, saveMatterState} from 'database/matterStateRepository';
 import {NavigationCause} from 'domain/navigationCause';
 import strings from 'localization/strings';
-import {withFailureToast} from 'store/effects';
+import {callRepository, withFailureToast} from 'store/effects';
 import {callMatterRepository} from 'store/matter/effects';
 import {selectExhibitById, selectMatterId} from 'store/matter/selectors';
 import {matterClosed, matterOpened} from 'store/matter/slice';
 import {selectPendingWrites} from 'store/pendingWrites/slice';
+import {waitForDisplay} from 'store/presentation/prioritizeDisplay';
 import {presentRequested} from 'store/presentation/slice';
 import {toastShown} from 'store/toast/slice';
 import {pageOpened, pageRequested} from 'store/viewer/slice';
@@ -80,10 +81,19 @@ function* loadLists() {
 }
 
 function* savePosition() {
-  yield call(callMatterRepository, saveMatterState, POSITION_STATE, {
+  const matterId = yield select(selectMatterId);
+  const position = {
     activeListId: (yield select(selectActiveList)).id,
     currentStopId: yield select(selectCurrentStopId),
-  });
+  };
+  yield call(waitForDisplay);
+  yield call(
+    callRepository,
+    saveMatterState,
+    matterId,
+    POSITION_STATE,
+    position,
+  );
 }
 
 /** Returns why `stop` must be checked before the tribunal sees it, or null. */
@@ -136,7 +146,7 @@ export function* hearingListSaga() {
     [matterOpened, matterClosed, listsReloadRequested],
     loadLists,
   );
-  yield takeEvery(
+  yield takeLatest(
     [currentStopChanged, listActivated],
     withFailureToast(savePosition, strings.hearingList.savePositionFailed),
   );

@@ -1,7 +1,19 @@
+import {call, delay, race, select} from 'redux-saga/effects';
+import {waitUntil} from 'store/effects';
 import {selectIsDisplayLoading} from './selectors';
 
 /** Long enough for the display to load a prefetched image. */
 export const MAX_TABLET_DELAY_MS = 100;
+
+/** Postpones a saga's work until the display has drawn its page, by MAX_TABLET_DELAY_MS at most. */
+export function* waitForDisplay() {
+  if (yield select(selectIsDisplayLoading)) {
+    yield race([
+      call(waitUntil, state => !selectIsDisplayLoading(state)),
+      delay(MAX_TABLET_DELAY_MS),
+    ]);
+  }
+}
 
 /**
  * Returns `store` for React. When the display gets a new page, subscribers are not notified until

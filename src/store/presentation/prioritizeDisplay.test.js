@@ -46,3 +46,15 @@ describe('after a page change that reaches the display', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 });
+
+test('the position is stored after the maximum delay if the display is slow', async () => {
+  app.services.externalDisplay.connect(DISPLAY);
+  app.dispatch(presentRequested());
+  app.openPage('C-41', 3);
+
+  await jest.advanceTimersByTimeAsync(MAX_TABLET_DELAY_MS);
+  jest.useRealTimers();
+  app = await app.restart();
+
+  expect(app.select(selectLocation).page).toBe(3);
+});

@@ -18,6 +18,7 @@ import {
   selectMatterId,
 } from 'store/matter/selectors';
 import {matterOpened, matterRefreshed} from 'store/matter/slice';
+import {waitForDisplay} from 'store/presentation/prioritizeDisplay';
 import {toastShown} from 'store/toast/slice';
 import {
   getRotationKey,
@@ -154,6 +155,7 @@ function* followRefresh() {
 }
 
 function* savePosition() {
+  yield call(waitForDisplay);
   const location = yield select(selectLocation);
   if (location) {
     const matterId = yield select(selectMatterId);
