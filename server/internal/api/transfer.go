@@ -13,7 +13,7 @@ import (
 const (
 	transferIdleTimeout = time.Minute
 	// transferBufferBytes is the size of each write, which a client must accept in transferIdleTimeout.
-	transferBufferBytes = 512 << 10
+	transferBufferBytes = 256 << 10
 )
 
 // transfer streams an object to a client. It has no total timeout, because a bundle can take hours
