@@ -51,9 +51,11 @@ export function createFakeArchive({fileSystem, openZip}) {
 
     extract: (path, directory, {entryNames, onProgress, signal} = {}) =>
       readArchive(path, signal, async allEntries => {
-        const selectedNames = entryNames && new Set(entryNames);
         const entries = allEntries.filter(
-          ({name}) => selectedNames?.has(name) ?? true,
+          ({name}) =>
+            entryNames?.some(selected =>
+              `${name}/`.startsWith(`${selected}/`),
+            ) ?? true,
         );
         const totalSize = entries.reduce((sum, {size}) => sum + size, 0);
         let extractedSize = 0;

@@ -4,6 +4,8 @@ import {formatLabel, getExhibitId, parseLabel} from './label.js';
 
 export const FORMAT_VERSION = 1;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
+export const DOCUMENT_DIRECTORY_NAME = 'documents';
+export const TEXT_DIRECTORY_NAME = 'text';
 
 const MEGABYTE = 1e6;
 
@@ -30,11 +32,11 @@ export class BundleFormatError extends Error {
 }
 
 export function getDocumentEntryName(sha256) {
-  return `documents/${sha256}.pdf`;
+  return `${DOCUMENT_DIRECTORY_NAME}/${sha256}.pdf`;
 }
 
 export function getTextEntryName(sha256) {
-  return `text/${sha256}.json`;
+  return `${TEXT_DIRECTORY_NAME}/${sha256}.json`;
 }
 
 function isCanonicalLabel(text) {

@@ -64,6 +64,15 @@ export function describeArchiveContract(createServices) {
       ]);
     });
 
+    test('extracts the files of a directory in entryNames', async () => {
+      await archive.extract(zipPath, directory, {entryNames: ['ab']});
+
+      expect(await fileSystem.listDirectory(directory)).toMatchObject([
+        {name: 'ab'},
+      ]);
+      expect(await fileSystem.exists(`${directory}/ab/a.pdf`)).toBe(true);
+    });
+
     test('reports progress up to 1', async () => {
       const onProgress = jest.fn();
       await archive.extract(zipPath, directory, {onProgress});

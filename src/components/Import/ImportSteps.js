@@ -62,6 +62,10 @@ export function StepRow({step, progress, isActive}) {
   );
 }
 
+const isUnfinished = progress =>
+  Boolean(progress) && progress.completed < progress.total;
+
+/** Indexing runs beside unpacking and verification, so two steps can be active. */
 export function ImportSteps({steps, currentStep}) {
   const activeStep = currentStep ?? 'read';
   const visibleSteps = [
@@ -75,7 +79,7 @@ export function ImportSteps({steps, currentStep}) {
     <View style={styles.steps}>
       {visibleSteps.map(step => (
         <StepRow
-          isActive={step === activeStep}
+          isActive={step === activeStep || isUnfinished(steps[step])}
           key={step}
           progress={steps[step]}
           step={step}

@@ -1,10 +1,5 @@
 import {buildMatterWrite} from 'database/revisionRepository';
-import {
-  countPages,
-  getDocumentEntryName,
-  getTextEntryName,
-  parseTextFile,
-} from 'domain/manifest';
+import {countPages, getDocumentEntryName} from 'domain/manifest';
 import {compareDocuments} from 'domain/revision';
 import {runWithStaging} from 'store/matters/storage';
 import {
@@ -14,8 +9,7 @@ import {
   storeSyncKey,
 } from './commitRevision';
 import {ImportError, ImportErrorCode, throwIfDeclined} from './errors';
-import {getEntryPath, openBundle, readJsonEntry} from './openBundle';
-import {stagePageText} from './stagePageText';
+import {getEntryPath, openBundle} from './openBundle';
 import {storeDocumentFiles} from './storeDocuments';
 import {unpackBundle} from './unpackBundle';
 
@@ -47,12 +41,6 @@ async function checkRevisionOrder(job, {revision, title}, storedRevision) {
   }
 }
 
-async function openTextEntry(job, {sha256, pageCount}) {
-  const textFile = await readJsonEntry(job, getTextEntryName(sha256));
-  const {pages} = parseTextFile(textFile, pageCount);
-  return page => pages[page - 1];
-}
-
 async function runImport(job, request) {
   const {database} = job.workspace;
   const bundle = await openBundle(job, request);
@@ -79,14 +67,8 @@ async function runImport(job, request) {
     await checkRevisionOrder(job, matter, stored.matter.revision);
   }
 
-  await unpackBundle(job, bundle);
-  const {documents} = bundle;
-  const ocrStates = await stagePageText(
-    job,
-    {documents, storedExhibits: stored?.exhibits ?? []},
-    document => openTextEntry(job, document),
-  );
-  await storeDocumentFiles(job, matter.id, documents, ({sha256}) =>
+  const ocrStates = await unpackBundle(job, bundle, stored?.exhibits ?? []);
+  await storeDocumentFiles(job, matter.id, bundle.documents, ({sha256}) =>
     getEntryPath(job, getDocumentEntryName(sha256)),
   );
   await commitRevision(job, {request, bundle, stored, ocrStates});

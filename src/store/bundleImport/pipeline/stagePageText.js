@@ -29,11 +29,15 @@ export async function stagePageText(
   let batch = [];
   let batchTextLength = 0;
   let readPageCount = 0;
+  let lastWrite = Promise.resolve();
 
+  // SQLite writes one batch while the next one is read.
   async function writeBatch() {
-    await job.workspace.database.executeBatch(
-      buildStagedPageTextInserts(batch),
-    );
+    const statements = buildStagedPageTextInserts(batch);
+    await lastWrite;
+    lastWrite = job.workspace.database.executeBatch(statements);
+    // The next `await lastWrite` reports a failure, which until then is not an unhandled rejection.
+    lastWrite.catch(() => {});
     batch = [];
     batchTextLength = 0;
   }
@@ -59,5 +63,6 @@ export async function stagePageText(
     }
   }
   await writeBatch();
+  await lastWrite;
   return ocrStates;
 }

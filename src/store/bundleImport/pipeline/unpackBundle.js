@@ -1,73 +1,53 @@
 import {
   BUNDLE_LIMITS,
+  DOCUMENT_DIRECTORY_NAME,
   getDocumentEntryName,
   getTextEntryName,
+  parseTextFile,
+  TEXT_DIRECTORY_NAME,
 } from 'domain/manifest';
+import {throwIfAborted} from 'services/abortSignal';
+import {runConcurrently} from './concurrency';
 import {ImportError, ImportErrorCode} from './errors';
 import {assertFreeSpace, assertSizeLimit} from './limits';
-import {extractEntries, getEntryPath, removeStagedCopy} from './openBundle';
+import {
+  extractEntries,
+  getEntryPath,
+  readJsonEntry,
+  removeStagedCopy,
+} from './openBundle';
 import {startStep} from './progress';
+import {stagePageText} from './stagePageText';
 
 const HASH_CONCURRENCY = 4;
 // The rows, their full-text index and the transaction's journal.
 const DATABASE_BYTES_PER_TEXT_BYTE = 4;
 
-/** Returns one document for each distinct PDF, with the entries that hold it and its text. */
-function listStoredDocuments({documents, entrySizes}) {
-  const documentsByHash = new Map(documents.map(item => [item.sha256, item]));
-  return [...documentsByHash.values()].map(document => {
+/** Returns the archive entries of each distinct PDF and of its text. */
+function listRequiredEntries({documents, entrySizes}) {
+  const distinctDocuments = [
+    ...new Map(documents.map(item => [item.sha256, item])).values(),
+  ];
+  const describeEntry = (document, name, sha256) => {
     const documentName = document.label ?? document.title;
-    const describeEntry = (name, sha256) => {
-      if (!entrySizes.has(name)) {
-        throw new ImportError(ImportErrorCode.MISSING_ENTRY, {documentName});
-      }
-      return {name, sha256, size: entrySizes.get(name)};
-    };
-    const {sha256, textSha256} = document;
-    return {
-      documentName,
-      pdf: describeEntry(getDocumentEntryName(sha256), sha256),
-      text: describeEntry(getTextEntryName(sha256), textSha256),
-    };
-  });
+    if (!entrySizes.has(name)) {
+      throw new ImportError(ImportErrorCode.MISSING_ENTRY, {documentName});
+    }
+    return {documentName, name, sha256, size: entrySizes.get(name)};
+  };
+  return {
+    pdfEntries: distinctDocuments.map(item =>
+      describeEntry(item, getDocumentEntryName(item.sha256), item.sha256),
+    ),
+    textEntries: distinctDocuments.map(item =>
+      describeEntry(item, getTextEntryName(item.sha256), item.textSha256),
+    ),
+  };
 }
 
 const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
-/** After a failure it starts no further item, and rejects once the running ones have settled. */
-async function runConcurrently(items, processItem) {
-  const errors = [];
-  let nextIndex = 0;
-  async function runWorker() {
-    while (errors.length === 0 && nextIndex < items.length) {
-      await processItem(items[nextIndex++]).catch(error => errors.push(error));
-    }
-  }
-  await Promise.all(Array.from({length: HASH_CONCURRENCY}, runWorker));
-  if (errors.length > 0) {
-    throw errors[0];
-  }
-}
-
-async function verifyHashes(job, storedDocuments) {
-  const {fileSystem} = job.services;
-  const reportProgress = startStep(job, 'verify', storedDocuments.length);
-  let verifiedCount = 0;
-  await runConcurrently(storedDocuments, async ({documentName, pdf, text}) => {
-    for (const {name, sha256} of [pdf, text]) {
-      if ((await fileSystem.hashFile(getEntryPath(job, name))) !== sha256) {
-        throw new ImportError(ImportErrorCode.HASH_MISMATCH, {documentName});
-      }
-    }
-    reportProgress(++verifiedCount);
-  });
-}
-
-/** Extracts the archive and verifies the manifest's hashes. No PDF is read in JavaScript. */
-export async function unpackBundle(job, bundle) {
-  const storedDocuments = listStoredDocuments(bundle);
-  const textEntries = storedDocuments.map(({text}) => text);
-  const byteCount = sumValues([...bundle.entrySizes.values()]);
+async function checkSizes(job, byteCount, textEntries) {
   assertSizeLimit(byteCount, BUNDLE_LIMITS.bundleBytes);
   for (const {name, size} of textEntries) {
     assertSizeLimit(size, BUNDLE_LIMITS.textFileBytes, name);
@@ -78,13 +58,73 @@ export async function unpackBundle(job, bundle) {
       DATABASE_BYTES_PER_TEXT_BYTE *
         sumValues(textEntries.map(({size}) => size)),
   );
+}
+
+async function verifyHashes(job, entries, reportProgress) {
+  const {fileSystem} = job.services;
+  let nextIndex = 0;
+  let verifiedCount = 0;
+  async function verifyRemainingEntries({signal}) {
+    while (nextIndex < entries.length) {
+      throwIfAborted(signal);
+      const {documentName, name, sha256} = entries[nextIndex++];
+      if ((await fileSystem.hashFile(getEntryPath(job, name))) !== sha256) {
+        throw new ImportError(ImportErrorCode.HASH_MISMATCH, {documentName});
+      }
+      reportProgress?.(++verifiedCount);
+    }
+  }
+  await runConcurrently(
+    job,
+    Array(HASH_CONCURRENCY).fill(verifyRemainingEntries),
+  );
+}
+
+async function unpackPdfs(job, {archivePath}, entries, reportFraction) {
+  await extractEntries(job, archivePath, {
+    entryNames: [DOCUMENT_DIRECTORY_NAME],
+    // An event listener must not throw; `extract` observes the signal itself.
+    onProgress: fraction => job.signal.aborted || reportFraction(fraction),
+  });
+  reportFraction(1);
+  await removeStagedCopy(job, archivePath);
+  await verifyHashes(job, entries, startStep(job, 'verify', entries.length));
+}
+
+async function indexText(job, {documents}, entries, storedExhibits) {
+  await verifyHashes(job, entries);
+  return stagePageText(
+    job,
+    {documents, storedExhibits},
+    async ({sha256, pageCount}) => {
+      const textFile = await readJsonEntry(job, getTextEntryName(sha256));
+      const {pages} = parseTextFile(textFile, pageCount);
+      return page => pages[page - 1];
+    },
+  );
+}
+
+/**
+ * Extracts the archive, verifies the manifest's hashes and stages the page text. The text comes
+ * out first, so that SQLite indexes it while other native threads extract and hash the PDFs. No PDF
+ * is read in JavaScript.
+ * @returns The result of `stagePageText`.
+ */
+export async function unpackBundle(job, bundle, storedExhibits) {
+  const {pdfEntries, textEntries} = listRequiredEntries(bundle);
+  const byteCount = sumValues([...bundle.entrySizes.values()]);
+  await checkSizes(job, byteCount, textEntries);
 
   const reportProgress = startStep(job, 'unpack', byteCount);
   await extractEntries(job, bundle.archivePath, {
-    // An event listener must not throw; `extract` observes the signal itself.
-    onProgress: fraction =>
-      job.signal?.aborted || reportProgress(fraction * byteCount),
+    entryNames: [TEXT_DIRECTORY_NAME],
   });
-  await removeStagedCopy(job, bundle.archivePath);
-  await verifyHashes(job, storedDocuments);
+  const [, ocrStates] = await runConcurrently(job, [
+    taskJob =>
+      unpackPdfs(taskJob, bundle, pdfEntries, fraction =>
+        reportProgress(fraction * byteCount),
+      ),
+    taskJob => indexText(taskJob, bundle, textEntries, storedExhibits),
+  ]);
+  return ocrStates;
 }
