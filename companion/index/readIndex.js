@@ -14,6 +14,7 @@ const HEADER_PATTERNS = {
   ],
   date: [/^(document|doc|exhibit)date|^dateof(the)?doc/, /^dated?$/],
   file: [/^(pdf|file|pdffile)(name|path)?$/],
+  objection: [/objection/],
 };
 const OMITTED_WORDS =
   '(exhibit )?((intentionally|deliberately) (omitted|(left )?blank)|omitted|withdrawn|not used|reserved)';
@@ -95,10 +96,19 @@ function splitAtHeaders(rows) {
 
 function readRow(
   {rowNumber, cells},
-  {columns, columnCount, tableName},
+  {columns, objectionColumns, columnCount, tableName},
   report,
 ) {
   const location = `${tableName}, row ${rowNumber}`;
+  // Excel's plain "CSV" on Windows is not UTF-8, and its accents and dashes decode to U+FFFD.
+  const unreadableCell = Object.values(columns)
+    .map(column => cells[column])
+    .find(cell => cell?.includes('\ufffd'));
+  if (unreadableCell) {
+    throw new InputError(
+      `${location}: "${unreadableCell}" has unreadable characters. Save the index as "CSV UTF-8" or as an Excel workbook (.xlsx).`,
+    );
+  }
   const labelText = cells[columns.label] ?? '';
   const label = parseLabelCell(labelText);
   if (!label) {
@@ -113,11 +123,6 @@ function readRow(
   }
   const title = cells[columns.title] ?? '';
   const fileName = cells[columns.file] ?? '';
-  if ((title + fileName).includes('\ufffd')) {
-    report.errors.push(
-      `${location}: "${title}" has unreadable characters. Save the index as "CSV UTF-8" or as an Excel workbook (.xlsx).`,
-    );
-  }
   if (cells.slice(columnCount).some(Boolean)) {
     report.errors.push(
       `${location} has more cells than the header. Put a title that contains a comma or semicolon in quotation marks.`,
@@ -129,7 +134,11 @@ function readRow(
     title,
     fileName,
     dateText: columns.date === undefined ? null : (cells[columns.date] ?? ''),
-    omissionText: cells.find(cell => OMITTED_PATTERN.test(cell)) ?? null,
+    omissionText:
+      cells.find(
+        (cell, column) =>
+          !objectionColumns.includes(column) && OMITTED_PATTERN.test(cell),
+      ) ?? null,
   };
 }
 
@@ -148,6 +157,8 @@ function readTable({name, rows, hasFixedColumns}, report) {
     const layout = {
       tableName: name,
       columns: selectColumns(section.header.cells, section.rows),
+      // "Reserved" or "Withdrawn" in these columns describes the objection, not the exhibit.
+      objectionColumns: findColumns(section.header.cells, 'objection'),
       columnCount: hasFixedColumns ? Infinity : section.header.cells.length,
     };
     return section.rows.map(row => readRow(row, layout, report));

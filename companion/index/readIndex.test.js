@@ -109,11 +109,6 @@ describe('a CSV index', () => {
       'Exhibit,Title\nC-1,Contract, signed',
       'row 2 has more cells',
     ],
-    [
-      'a legacy encoding',
-      Buffer.from('Exhibit,Title\nC-1,Société', 'latin1'),
-      'CSV UTF-8',
-    ],
   ])('names the row with %s', async (_, content, message) => {
     expect((await read(content)).errors).toEqual([
       expect.stringContaining(message),
@@ -121,6 +116,16 @@ describe('a CSV index', () => {
   });
 
   test.each([
+    [
+      'a Windows-1252 accent in a title',
+      Buffer.from('Exhibit,Title\nC-1,Société', 'latin1'),
+      /row 2: .* Save the index as "CSV UTF-8"/,
+    ],
+    [
+      'a Windows-1252 dash in a date',
+      Buffer.from('Exhibit,Date\nC-1,23\x9625 May 2016', 'latin1'),
+      /row 2: .* Save the index as "CSV UTF-8"/,
+    ],
     [
       'an unclosed quotation mark',
       'Exhibit,Title\nC-1,"Contract\nC-2,Letter',
@@ -202,4 +207,12 @@ describe('an Excel index', () => {
   ])('is refused if %s is not a workbook', async (name, message) => {
     await expect(read('text', name)).rejects.toThrow(message);
   });
+});
+
+test('a reserved or withdrawn objection does not withdraw its exhibit', async () => {
+  const {rows} = await read(
+    'Exhibit,Title,Objections\nC-1,Contract,Reserved\nC-2,Letter,Withdrawn',
+  );
+
+  expect(rows.map(row => row.omissionText)).toEqual([null, null]);
 });
