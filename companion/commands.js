@@ -1,6 +1,6 @@
+// Each command imports its modules when it needs them, so that `create` starts its threads first.
 import path from 'node:path';
-import {countPages} from '../src/domain/manifest.js';
-import {formatCount, formatFindings, formatList} from './report.js';
+import {formatCount, formatFindings} from './report.js';
 import {
   readNewPassphrase,
   readPassphrase,
@@ -13,34 +13,6 @@ function resolveUserPath(userPath) {
   return (
     userPath && path.resolve(isNpmScript ? process.env.INIT_CWD : '', userPath)
   );
-}
-
-function formatSummary({matter, exhibits, briefs, links}) {
-  const heading = [
-    matter.title,
-    matter.caseNumber,
-    `revision ${matter.revision}`,
-    matter.syncKey && 'encrypted',
-  ];
-  const counts = formatList([
-    formatCount(exhibits.length, 'exhibit'),
-    formatCount(briefs.length, 'brief'),
-    formatCount(countPages([...exhibits, ...briefs]), 'page'),
-    formatCount(links.length, 'linked citation'),
-  ]);
-  return `${heading.filter(Boolean).join(', ')}\n${counts}.`;
-}
-
-function formatContents({parties, exhibits, briefs}) {
-  const partyLines = parties.map(
-    ({name, prefixes, allottedSeconds}) =>
-      `${name} (${prefixes.join(', ')}): ${formatCount(Math.round(allottedSeconds / 60), 'minute')}`,
-  );
-  const documentLines = [...exhibits, ...briefs].map(
-    ({label = 'Brief', date, pageCount, title}) =>
-      `${label.padEnd(11)} ${(date ?? 'undated').padEnd(10)} ${String(pageCount).padStart(5)} p.  ${title}`,
-  );
-  return [partyLines.join('\n'), documentLines.join('\n')];
 }
 
 function printParagraphs(paragraphs) {
@@ -68,6 +40,7 @@ export async function runCreateCommand(
     process.exitCode = 1;
     return;
   }
+  const {formatSummary} = await import('./formatManifest.js');
   printParagraphs([
     ...formatFindings(report),
     formatSummary(report.manifest),
@@ -79,6 +52,7 @@ export async function runCreateCommand(
 
 export async function runInspectCommand(file, {json}) {
   const {inspectBundle} = await import('./inspectBundle.js');
+  const {formatContents, formatSummary} = await import('./formatManifest.js');
   const manifest = await runWithProgressBar(onProgress =>
     inspectBundle({
       bundlePath: resolveUserPath(file),

@@ -131,6 +131,12 @@ describe('on an error', () => {
     expect(readJsonFile(paths.directory, 'matter.json').revision).toBe(1);
   });
 
+  test('a partly written bundle is removed', async () => {
+    const {paths} = await buildMatter({'C-2.pdf': 'not a PDF'});
+
+    expect(readdirSync(path.dirname(paths.outputPath))).toEqual([]);
+  });
+
   test('an output name that is not a bundle is refused', async () => {
     const {directory} = await createMatter();
 

@@ -3,8 +3,7 @@ import {InputError} from './report.js';
 
 const MIN_PASSPHRASE_LENGTH = 8;
 const STEP_NAMES = {
-  reading: 'Reading the PDFs  ',
-  writing: 'Writing the bundle',
+  building: 'Making the bundle',
   verifying: 'Checking the bundle',
 };
 

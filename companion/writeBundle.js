@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {readFileSync, statSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {ReadableStream} from 'node:stream/web';
 import {promisify} from 'node:util';
 import ZipStream from 'zip-stream';
@@ -14,7 +14,7 @@ import {writeFileAtomically} from './atomicFile.js';
 import {hashBytes} from './hash.js';
 import {InputError} from './report.js';
 
-// A constant timestamp makes the archive a function of its content alone.
+// A constant timestamp makes the same entries give the same archive.
 const ENTRY_OPTIONS = {
   store: true,
   date: new Date(Date.UTC(2000, 0, 1)),
@@ -37,19 +37,17 @@ export function createDocument(pdf, pages) {
   };
 }
 
-/** Returns the `{name, content, sha256}` entries of a bundle. Identical PDFs are stored once. */
-export function getBundleEntries(manifest, documents) {
-  const uniqueDocuments = new Map(
-    documents.map(entry => [entry.sha256, entry]),
-  );
+export function getManifestEntry(manifest) {
+  return {
+    name: MANIFEST_ENTRY_NAME,
+    content: Buffer.from(JSON.stringify(manifest)),
+  };
+}
+
+export function getDocumentEntries({sha256, textSha256, pdf, text}) {
   return [
-    {name: MANIFEST_ENTRY_NAME, content: Buffer.from(JSON.stringify(manifest))},
-    ...[...uniqueDocuments.values()].flatMap(
-      ({sha256, textSha256, pdf, text}) => [
-        {name: getDocumentEntryName(sha256), content: pdf, sha256},
-        {name: getTextEntryName(sha256), content: text, sha256: textSha256},
-      ],
-    ),
+    {name: getDocumentEntryName(sha256), content: pdf, sha256},
+    {name: getTextEntryName(sha256), content: text, sha256: textSha256},
   ];
 }
 
@@ -66,27 +64,36 @@ function readEntryContent({content, sha256}) {
   return bytes;
 }
 
+/** The tablet refuses a JSON entry that is too large for its memory. */
+function validateEntrySize(name, byteCount) {
+  const limit =
+    name === MANIFEST_ENTRY_NAME
+      ? BUNDLE_LIMITS.manifestBytes
+      : BUNDLE_LIMITS.textFileBytes;
+  if (name.endsWith('.json') && byteCount > limit) {
+    throw new InputError(
+      `${name} would exceed ${limit / 1e6} MB. Split the largest document, or the matter.`,
+    );
+  }
+}
+
 /** Appends one whole entry at a time, so each header states its size and checksum. */
-async function appendEntries(zipStream, entries, onProgress) {
+async function appendEntries(zipStream, entries) {
   const appendEntry = promisify(zipStream.entry.bind(zipStream));
-  for (const [index, entry] of entries.entries()) {
-    await appendEntry(readEntryContent(entry), {
-      ...ENTRY_OPTIONS,
-      name: entry.name,
-    });
+  for await (const entry of entries) {
+    const content = readEntryContent(entry);
+    validateEntrySize(entry.name, content.length);
+    await appendEntry(content, {...ENTRY_OPTIONS, name: entry.name});
     if (zipStream.writableNeedDrain) {
       await once(zipStream, 'drain');
     }
-    onProgress?.((index + 1) / entries.length);
   }
   zipStream.finalize();
 }
 
-async function* generateZip(entries, onProgress) {
+async function* generateZip(entries) {
   const zipStream = new ZipStream({highWaterMark: STREAM_BUFFER_BYTES});
-  appendEntries(zipStream, entries, onProgress).catch(error =>
-    zipStream.destroy(error),
-  );
+  appendEntries(zipStream, entries).catch(error => zipStream.destroy(error));
   yield* zipStream;
 }
 
@@ -107,9 +114,8 @@ export async function writeArchive({
   entries,
   passphrase,
   scryptWorkFactor = 18,
-  onProgress,
 }) {
-  const chunks = generateZip(entries, onProgress);
+  const chunks = generateZip(entries);
   await writeFileAtomically(
     outputPath,
     passphrase
@@ -118,30 +124,29 @@ export async function writeArchive({
   );
 }
 
-/** The tablet refuses a JSON entry that is too large for its memory. */
-function validateEntrySize({name, content}) {
-  const limit =
-    name === MANIFEST_ENTRY_NAME
-      ? BUNDLE_LIMITS.manifestBytes
-      : BUNDLE_LIMITS.textFileBytes;
-  const size =
-    typeof content === 'string' ? statSync(content).size : content.length;
-  if (size > limit) {
-    throw new InputError(
-      `${name} would exceed ${limit / 1e6} MB. Split the largest document, or the matter.`,
-    );
-  }
-}
-
 /**
- * Validates `manifest`, writes the bundle and returns the manifest as written. Other options
- * are those of `writeArchive`.
- * @param {{sha256: string, textSha256: string, pdf: string | Uint8Array, text: string | Uint8Array}[]} options.documents
+ * Writes a bundle and returns its validated manifest. Identical PDFs are stored once. Other
+ * options are those of `writeArchive`.
+ * @param {Iterable | AsyncIterable} options.documents `{sha256, textSha256, pdf, text}`, where
+ *   `pdf` and `text` are bytes or paths.
+ * @param {object | (() => Promise<object>)} options.manifest A function is called after the last
+ *   document, so that the bundle can be written while PDFs are still being read.
  */
 export async function writeBundle({manifest, documents, ...archiveOptions}) {
-  const validManifest = parseManifest(manifest);
-  const entries = getBundleEntries(validManifest, documents);
-  entries.filter(({name}) => name.endsWith('.json')).forEach(validateEntrySize);
-  await writeArchive({entries, ...archiveOptions});
+  let validManifest;
+  async function* generateEntries() {
+    const storedHashes = new Set();
+    for await (const document of documents) {
+      if (!storedHashes.has(document.sha256)) {
+        storedHashes.add(document.sha256);
+        yield* getDocumentEntries(document);
+      }
+    }
+    validManifest = parseManifest(
+      typeof manifest === 'function' ? await manifest() : manifest,
+    );
+    yield getManifestEntry(validManifest);
+  }
+  await writeArchive({entries: generateEntries(), ...archiveOptions});
   return validManifest;
 }

@@ -5,7 +5,7 @@ import {getExhibitId} from '../src/domain/label.js';
 import {inspectBundle} from './inspectBundle.js';
 import {
   createDocument,
-  getBundleEntries,
+  getManifestEntry,
   writeArchive,
   writeBundle,
 } from './writeBundle.js';
@@ -132,7 +132,7 @@ describe('inspectBundle refuses', () => {
   });
 
   test('a missing entry', async () => {
-    await writeArchive({outputPath, entries: getBundleEntries(MANIFEST, [])});
+    await writeArchive({outputPath, entries: [getManifestEntry(MANIFEST)]});
 
     await expect(inspect()).rejects.toThrow(`${FILES.sha256}.pdf is missing`);
   });

@@ -34,21 +34,45 @@ export class AnalysisCache {
     return path.join(this.directory, name);
   }
 
-  isIntact(sha256) {
+  /** Returns the bytes stored under `sha256`, or null if they are missing or damaged. */
+  readContent(sha256) {
     try {
-      return hashBytes(readFileSync(this.getPath(sha256))) === sha256;
+      const bytes = readFileSync(this.getPath(sha256));
+      return hashBytes(bytes) === sha256 ? bytes : null;
     } catch {
-      return false;
+      return null;
     }
   }
 
-  /** Returns the analysis of `file`, or null if the file has changed since. */
-  getAnalysis({relativePath, fingerprint}) {
-    const entry = this.entries.get(relativePath);
-    const isValid =
-      entry?.fingerprint === fingerprint &&
-      getContentHashes(entry.analysis).every(sha256 => this.isIntact(sha256));
-    return isValid ? entry.analysis : null;
+  /** Stores `value` as JSON under its hash, which it returns. */
+  writeContent(value) {
+    const bytes = Buffer.from(JSON.stringify(value));
+    const sha256 = hashBytes(bytes);
+    writeFileSync(this.getPath(sha256), bytes);
+    return sha256;
+  }
+
+  isCurrent({relativePath, fingerprint}) {
+    return this.entries.get(relativePath)?.fingerprint === fingerprint;
+  }
+
+  /** Returns the `analysis` of a current `file` and the bytes of its `text` file, or null. */
+  readEntry({relativePath}) {
+    const {analysis} = this.entries.get(relativePath);
+    const contents = getContentHashes(analysis).map(sha256 =>
+      this.readContent(sha256),
+    );
+    return contents.every(Boolean) ? {analysis, text: contents[0]} : null;
+  }
+
+  /** Stores a result of `analyzePdf`, and returns its `analysis` and the path of its `text` file. */
+  writeEntry({pages, layout, ...summary}) {
+    const analysis = {
+      ...summary,
+      textSha256: this.writeContent({pages}),
+      layoutSha256: layout && this.writeContent(layout),
+    };
+    return {analysis, text: this.getPath(analysis.textSha256)};
   }
 
   readLayout({layoutSha256}) {

@@ -1,10 +1,6 @@
-import {availableParallelism} from 'node:os';
-import Tinypool from 'tinypool';
 import {BUNDLE_LIMITS} from '../../src/domain/manifest.js';
 import {groupBy} from '../groupBy.js';
 import {formatPages, formatPaths} from '../report.js';
-
-const WORKER_IDLE_TIMEOUT_MS = 60_000;
 
 function describeFailure(failure) {
   if (failure === 'PasswordException') {
@@ -13,47 +9,50 @@ function describeFailure(failure) {
   if (failure === 'ERR_FS_FILE_TOO_LARGE') {
     return 'is larger than 2 GB. Split it into parts, such as C-41a and C-41b.';
   }
-  if (failure === 'ENOSPC') {
-    return 'cannot be prepared, because the disk is full.';
-  }
   if (/^E[A-Z]+$/.test(failure)) {
     return `cannot be opened (${failure}). Close it in other programs and try again.`;
   }
   return 'is damaged or is not a PDF. Replace it with a copy that opens.';
 }
 
-/** Starts one thread at once, which loads pdf.js while the index is read, and more on demand. */
-export function createWorkerPool() {
-  return new Tinypool({
-    filename: new URL('./analyzePdf.js', import.meta.url).href,
-    // The threads need none of the parent's Node options, such as a module loader.
-    execArgv: [],
-    minThreads: 1,
-    maxThreads: availableParallelism(),
-    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-    // pdf.js loads @napi-rs/canvas, which otherwise reads every installed font.
-    env: {DISABLE_SYSTEM_FONTS_LOAD: '1'},
-  });
+function startAnalysis(file, {pool, cache}) {
+  const result = pool
+    .run({
+      filePath: file.path,
+      isBrief: file.isBrief,
+      maxTextLength: BUNDLE_LIMITS.pageTextLength,
+    })
+    .then(analysis =>
+      analysis.failure ? {analysis} : cache.writeEntry(analysis),
+    );
+  // Results are awaited in turn, so a later one may reject before it has a handler, or never get one.
+  result.catch(() => {});
+  return result;
 }
 
-async function analyzeFiles(files, {pool, cache, onProgress}) {
-  const analyses = new Map();
+/**
+ * Yields `{file, analysis, text}` for each of `files`: first those in `cache`, while `pool` reads
+ * the others. `text` is the bytes or the path of the text file.
+ */
+export async function* analyzeFiles(files, {pool, cache}) {
   // Starting with the largest files keeps every thread busy until the end.
-  await Promise.all(
+  const pendingResults = new Map(
     files
-      .toSorted((first, second) => second.size - first.size)
-      .map(async file => {
-        const analysis = await pool.run({
-          filePath: file.path,
-          cacheDirectory: cache.directory,
-          isBrief: file.isBrief,
-          maxTextLength: BUNDLE_LIMITS.pageTextLength,
-        });
-        analyses.set(file, analysis);
-        onProgress(analyses.size / files.length);
-      }),
+      .filter(file => !cache.isCurrent(file))
+      .sort((first, second) => second.size - first.size)
+      .map(file => [file, startAnalysis(file, {pool, cache})]),
   );
-  return analyses;
+  for (const file of files.filter(item => cache.isCurrent(item))) {
+    const entry = cache.readEntry(file);
+    if (entry) {
+      yield {file, ...entry};
+    } else {
+      pendingResults.set(file, startAnalysis(file, {pool, cache}));
+    }
+  }
+  for (const [file, result] of pendingResults) {
+    yield {file, ...(await result)};
+  }
 }
 
 function reportFindings({file, analysis}, report) {
@@ -88,31 +87,10 @@ function reportIdenticalFiles(documents, report) {
   }
 }
 
-/** Returns the readable `documents`, each with the `analysis` of its PDF. */
-export async function analyzeDocuments(
-  {documents, pool, cache, onProgress},
-  report,
-) {
-  const cachedAnalyses = new Map(
-    documents.map(({file}) => [file, cache.getAnalysis(file)]),
-  );
-  const changedFiles = [...cachedAnalyses.keys()].filter(
-    file => !cachedAnalyses.get(file),
-  );
-  const newAnalyses = await analyzeFiles(changedFiles, {
-    pool,
-    cache,
-    onProgress,
-  });
-  const results = documents.map(document => ({
-    ...document,
-    analysis:
-      cachedAnalyses.get(document.file) ?? newAnalyses.get(document.file),
-  }));
-  results.forEach(result => reportFindings(result, report));
-
-  const readableDocuments = results.filter(({analysis}) => !analysis.failure);
+/** Reports on the `analysis` of each of `documents`, and returns those that are readable. */
+export function reviewDocuments(documents, report) {
+  documents.forEach(document => reportFindings(document, report));
+  const readableDocuments = documents.filter(({analysis}) => !analysis.failure);
   reportIdenticalFiles(readableDocuments, report);
-  cache.save(readableDocuments);
   return readableDocuments;
 }

@@ -1,17 +1,12 @@
 // The task that a worker thread runs for one PDF.
-import {readFileSync, writeFileSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
+import {getDocument, OPS} from 'pdfjs-dist/legacy/build/pdf.min.mjs';
+import 'pdfjs-dist/legacy/build/pdf.worker.min.mjs';
 import {needsOcr} from '../../src/domain/pageText.js';
 import {hashBytes} from '../hash.js';
 import {getPageLinks, getPageText, getPageWords} from './pageContent.js';
-
-// pdf.js's legacy build replaces this thread's Array.prototype.push, for the sake of an error
-// on frozen arrays, with a polyfill that slows text extraction by a fifth.
-const nativePush = Object.getOwnPropertyDescriptor(Array.prototype, 'push');
-const {getDocument, OPS} = await import('pdfjs-dist/legacy/build/pdf.min.mjs');
-await import('pdfjs-dist/legacy/build/pdf.worker.min.mjs');
-Reflect.defineProperty(Array.prototype, 'push', nativePush);
 
 const PDFJS_DIRECTORY = path
   .dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'))
@@ -69,19 +64,11 @@ async function analyzePages(bytes, options) {
   }
 }
 
-/** Stores `value` as JSON under its hash, which it returns. */
-function writeCacheFile(cacheDirectory, value) {
-  const bytes = Buffer.from(JSON.stringify(value));
-  const sha256 = hashBytes(bytes);
-  writeFileSync(path.join(cacheDirectory, sha256), bytes);
-  return sha256;
-}
-
 function findPageNumbers(pages, predicate) {
   return pages.flatMap((page, index) => (predicate(page) ? [index + 1] : []));
 }
 
-async function analyzeFile({filePath, cacheDirectory, ...options}) {
+async function analyzeFile({filePath, ...options}) {
   const bytes = readFileSync(filePath);
   const sha256 = hashBytes(bytes);
   const pages = await analyzePages(bytes, options);
@@ -91,15 +78,8 @@ async function analyzeFile({filePath, cacheDirectory, ...options}) {
   return {
     sha256,
     pageCount: pages.length,
-    textSha256: writeCacheFile(cacheDirectory, {
-      pages: pages.map(page => page.content),
-    }),
-    layoutSha256: options.isBrief
-      ? writeCacheFile(
-          cacheDirectory,
-          pages.map(page => page.layout),
-        )
-      : null,
+    pages: pages.map(page => page.content),
+    layout: options.isBrief ? pages.map(page => page.layout) : null,
     ocrPages: findPageNumbers(pages, page => page.content.needsOcr),
     commentPages: findPageNumbers(pages, page => page.hasComments),
     truncatedPages: findPageNumbers(pages, page => page.isTruncated),
@@ -107,8 +87,8 @@ async function analyzeFile({filePath, cacheDirectory, ...options}) {
 }
 
 /**
- * Writes the text file of the PDF at `task.filePath` to `task.cacheDirectory`, and for a brief its
- * words and links. Returns their hashes and a summary, or `{failure}` with an error's code or
+ * Returns the hash, the text `pages` and a summary of the PDF at `task.filePath`, and for a brief
+ * its words and links as `layout`. On an error it returns `{failure}` with the error's code or
  * name, which an error loses on its way to the main thread.
  */
 export default function analyzePdf(task) {

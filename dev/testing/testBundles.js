@@ -4,7 +4,8 @@ import {v5 as createUuidV5} from 'uuid';
 import {getExhibitId} from 'domain/label';
 import {
   createDocument,
-  getBundleEntries,
+  getDocumentEntries,
+  getManifestEntry,
   writeArchive,
 } from '../../companion/writeBundle';
 import {createTemporaryDirectory} from './cleanup';
@@ -83,9 +84,15 @@ export async function writeTestBundle({
   };
   editManifest(manifest);
   const outputPath = `${directory}/${randomUUID()}.adduce`;
+  const documentsByHash = new Map(
+    [...documents, brief].map(document => [document.sha256, document]),
+  );
   await writeArchive({
     outputPath,
-    entries: editEntries(getBundleEntries(manifest, [...documents, brief])),
+    entries: editEntries([
+      getManifestEntry(manifest),
+      ...[...documentsByHash.values()].flatMap(getDocumentEntries),
+    ]),
     passphrase: isEncrypted ? PASSPHRASE : undefined,
     scryptWorkFactor: 2,
   });
