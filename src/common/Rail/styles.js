@@ -4,12 +4,14 @@ import {radii, sizes} from 'theme/metrics';
 
 export default StyleSheet.create({
   rail: {backgroundColor: colors.navy},
-  scroller: {width: sizes.rail},
+  // The rail widens for large text.
+  scroller: {minWidth: sizes.rail, maxWidth: sizes.rail * 1.2},
   content: {flexGrow: 1, paddingHorizontal: 6, paddingBottom: 14, gap: 6},
   logo: {height: 78, alignItems: 'center', justifyContent: 'center'},
   footer: {marginTop: 'auto', gap: 6},
   item: {
     minHeight: 62,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
