@@ -1,5 +1,5 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-import {pressButton} from './support/presenting';
 import {waitForPage} from './support/viewer';
 
 const getRows = page => page.getByTestId('chronology-list').getByRole('button');

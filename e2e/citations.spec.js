@@ -1,4 +1,5 @@
 import {SAMPLE_MATTER} from '../dev/sample/matters.mjs';
+import {pressButton} from './support/buttons';
 import {
   getCitationPoint,
   openBrief,
@@ -7,11 +8,7 @@ import {
 } from './support/citations';
 import {expect, test} from './support/fixtures';
 import {selectTool} from './support/markup';
-import {
-  presentPage,
-  pressButton,
-  waitForDisplayedPage,
-} from './support/presenting';
+import {presentPage, waitForDisplayedPage} from './support/presenting';
 import {
   chooseViewerAction,
   getPageBox,

@@ -1,7 +1,7 @@
 import {EDITABLE_MATTER} from '../dev/sample/matters.mjs';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {chooseMatterAction} from './support/matters';
-import {pressButton} from './support/presenting';
 import {
   downloadMatter,
   getMatterCard,

@@ -1,6 +1,6 @@
 import {ENCRYPTED_MATTER} from '../dev/sample/matters.mjs';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-import {pressButton} from './support/presenting';
 import {
   COLLEAGUE_EMAILS,
   joinMatter,

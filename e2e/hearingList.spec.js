@@ -1,6 +1,7 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {getPointIn, interpolatePoints} from './support/input';
-import {addStops, getStopNames, pressButton} from './support/presenting';
+import {addStops, getStopNames} from './support/presenting';
 import {openBundle, openPage, waitForPage} from './support/viewer';
 
 test.beforeEach(async ({app, page, demoBundles}) => {

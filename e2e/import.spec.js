@@ -1,4 +1,5 @@
 import {EDITABLE_MATTER, ENCRYPTED_MATTER} from '../dev/sample/matters.mjs';
+import {getButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {
   addDocuments,
@@ -7,8 +8,6 @@ import {
   importBundle,
 } from './support/matters';
 import {openBundle, openPage} from './support/viewer';
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
 test('imports a picked bundle and keeps it after a restart', async ({
   app,

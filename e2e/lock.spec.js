@@ -1,4 +1,5 @@
 import {EDITABLE_MATTER} from '../dev/sample/matters.mjs';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {
   getLockToggle,
@@ -11,7 +12,6 @@ import {
   isBlack,
   pollPixelFraction,
   presentPage,
-  pressButton,
 } from './support/presenting';
 import {openPage, submitGoTo, waitForPage} from './support/viewer';
 

@@ -1,3 +1,4 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {interpolatePoints} from './support/input';
 import {
@@ -13,7 +14,6 @@ import {
   selectTool,
 } from './support/markup';
 import {readColours} from './support/pixels';
-import {pressButton} from './support/presenting';
 import {getPageBox, waitForPage} from './support/viewer';
 
 const CROSSING_LINE = [

@@ -1,13 +1,10 @@
 import {degrees, PDFDocument, rgb, StandardFonts} from '@cantoo/pdf-lib';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {interpolatePoints} from './support/input';
 import {getMarkupShapes, pressHeaderAction, selectTool} from './support/markup';
 import {decodeImage, measureColouredArea} from './support/pixels';
-import {
-  getStableScreenshot,
-  presentPage,
-  pressButton,
-} from './support/presenting';
+import {getStableScreenshot, presentPage} from './support/presenting';
 import {getPageBox, openBundle} from './support/viewer';
 import {
   createNumberedDocument,

@@ -1,3 +1,4 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {
   drawLine,
@@ -14,7 +15,6 @@ import {
   isRed,
   pollPixelFraction,
   presentPage,
-  pressButton,
 } from './support/presenting';
 import {getGoToField, openPage} from './support/viewer';
 

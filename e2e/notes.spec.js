@@ -1,5 +1,5 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-import {pressButton} from './support/presenting';
 import {openBundle, openPage, waitForPage} from './support/viewer';
 
 const getNoteField = page => page.getByRole('textbox', {name: 'Your note'});

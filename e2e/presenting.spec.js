@@ -1,3 +1,4 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {getPointIn, interpolatePoints} from './support/input';
 import {
@@ -8,7 +9,6 @@ import {
   isRed,
   pollPixelFraction,
   presentPage,
-  pressButton,
   waitForDisplayedPage,
 } from './support/presenting';
 import {

@@ -1,9 +1,9 @@
 import {TEST_CODE, TEST_EMAIL} from '../dev/fakes/backend/testCredentials';
 import {SAMPLE_MATTER} from '../dev/sample/matters.mjs';
+import {getButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {requestCode} from './support/signIn';
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getCodeField = page => page.getByLabel('Six-digit code');
 const getMattersHeading = page =>
   page.getByRole('heading', {name: 'Matters', exact: true});

@@ -1,11 +1,11 @@
 import {DAY_MS} from '../src/domain/licence';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {getPointIn} from './support/input';
 import {
   isRed,
   pollPixelFraction,
   presentPage,
-  pressButton,
   waitForDisplayedPage,
 } from './support/presenting';
 import {openBundle, openPage} from './support/viewer';

@@ -1,6 +1,7 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {addDocuments, createPdfUpload} from './support/matters';
-import {addStops, pressButton} from './support/presenting';
+import {addStops} from './support/presenting';
 import {getPageBox, openBundle, openPage, submitGoTo} from './support/viewer';
 import {
   createNumberedDocument,

@@ -11,7 +11,7 @@ import {
 import {createTemporaryDirectory} from './cleanup';
 
 export const MATTER_ID = '0b8f6c1e-5d3a-4f7b-9c2e-6a1d4e8b7f30';
-export const SYNC_KEY = Buffer.alloc(32, 7).toString('base64');
+const SYNC_KEY = Buffer.alloc(32, 7).toString('base64');
 export const PASSPHRASE = 'tern écluse anchor';
 export const BRIEF_ID = createUuidV5('Memorial', MATTER_ID);
 export const PARTIES = [

@@ -1,9 +1,9 @@
+import {pressButton} from '../support/buttons';
 import {expect, test} from '../support/fixtures';
 import {getPointIn, interpolatePoints} from '../support/input';
 import {
   addStops,
   getStopNames,
-  pressButton,
   waitForDisplayedPage,
 } from '../support/presenting';
 import {openBundle} from '../support/viewer';

@@ -1,5 +1,5 @@
+import {pressButton} from '../support/buttons';
 import {expect, test} from '../support/fixtures';
-import {pressButton} from '../support/presenting';
 import {openBundle} from '../support/viewer';
 
 test('Acceptance 6: starting the Respondent pauses the Claimant at 2:00', async ({

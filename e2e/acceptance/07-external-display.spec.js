@@ -1,3 +1,4 @@
+import {pressButton} from '../support/buttons';
 import {expect, test} from '../support/fixtures';
 import {getPointIn, interpolatePoints} from '../support/input';
 import {
@@ -5,7 +6,6 @@ import {
   isRed,
   pollPixelFraction,
   presentPage,
-  pressButton,
 } from '../support/presenting';
 import {openBundle} from '../support/viewer';
 

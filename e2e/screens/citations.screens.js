@@ -1,5 +1,5 @@
+import {pressButton} from '../support/buttons';
 import {openBrief, recognizeCitations, tapCitation} from '../support/citations';
-import {pressButton} from '../support/presenting';
 import {expect, test} from '../support/scenes';
 import {openBundle, openPage, waitForPage} from '../support/viewer';
 

@@ -1,4 +1,5 @@
 import {EDITABLE_MATTER, ENCRYPTED_MATTER} from '../../dev/sample/matters.mjs';
+import {getButton} from '../support/buttons';
 import {
   addDocuments,
   chooseMatterAction,
@@ -11,7 +12,6 @@ import {openBundle} from '../support/viewer';
 const LONG_TITLE =
   'Consolidated Trans-Baltic Offshore Wind Transmission Holdings (No. 2) Limited and others v. The Republic of Teval and its Ministry of Energy';
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const waitForText = (page, text) => expect(page.getByText(text)).toBeVisible();
 
 /** Makes `fileSystem.hashFile` hang after `callCount` calls, which holds an import at its checks. */

@@ -1,5 +1,6 @@
+import {pressButton} from '../support/buttons';
 import {getPointIn} from '../support/input';
-import {pressButton, waitForDisplayedPage} from '../support/presenting';
+import {waitForDisplayedPage} from '../support/presenting';
 import {test} from '../support/scenes';
 import {chooseViewerAction, openBundle, openPage} from '../support/viewer';
 

@@ -1,7 +1,7 @@
 import {EDITABLE_MATTER, ENCRYPTED_MATTER} from '../../dev/sample/matters.mjs';
+import {pressButton} from '../support/buttons';
 import {drawLine, selectTool} from '../support/markup';
 import {chooseMatterAction} from '../support/matters';
-import {pressButton} from '../support/presenting';
 import {expect, test} from '../support/scenes';
 import {
   downloadMatter,

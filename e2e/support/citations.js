@@ -1,3 +1,4 @@
+import {getPointIn} from './input';
 import {chooseViewerAction, waitForPage} from './viewer';
 
 /** Opens a brief from the Exhibits panel, which must be showing. */
@@ -8,10 +9,9 @@ export async function openBrief(page, title) {
 }
 
 /** Returns the centre of one line of the citations of `label` on the open page. */
-export async function getCitationPoint(page, label, lineIndex = 0) {
+export function getCitationPoint(page, label, lineIndex = 0) {
   const line = page.getByTestId(`citation-${label}`).nth(lineIndex);
-  const {x, y, width, height} = await line.boundingBox();
-  return {x: x + width / 2, y: y + height / 2};
+  return getPointIn(line);
 }
 
 export async function tapCitation(app, label, lineIndex) {

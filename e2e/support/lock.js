@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {EDITABLE_MATTER} from '../../dev/sample/matters.mjs';
+import {pickBundle} from './matters';
 
 export const getLockToggle = page =>
   page.getByRole('switch', {name: `Lock ${EDITABLE_MATTER.title}`});
@@ -10,10 +11,7 @@ export const getMatterCard = page =>
 /** Signs in and imports the bundle at `bundlePath`, staying on Matters. */
 export async function importMatter(app, bundlePath) {
   await app.signIn();
-  await app.pickFiles(
-    app.page.getByRole('button', {name: 'Import bundle file'}),
-    bundlePath,
-  );
+  await pickBundle(app, bundlePath);
   await app.page.getByRole('button', {name: 'Done'}).click();
 }
 

@@ -1,8 +1,10 @@
+import {getButton, pressButton} from './buttons';
 import {interpolatePoints} from './input';
-import {getPageBox, openBundle, openPage} from './viewer';
+import {pickBundle} from './matters';
+import {chooseViewerAction, getPageBox, openBundle, openPage} from './viewer';
 
 /** A line in page fractions, below the text of C-41, page 3. */
-export const BLANK_LINE = [
+const BLANK_LINE = [
   {x: 0.2, y: 0.9},
   {x: 0.7, y: 0.9},
 ];
@@ -79,22 +81,18 @@ export const getCenter = ({x, y, width, height}) => ({
 
 /** Presses a header action, which is in a menu on a narrow window. */
 export async function pressHeaderAction(page, name) {
-  const button = page.getByRole('button', {name, exact: true});
+  const button = getButton(page, name);
   if (await button.isVisible()) {
     await button.click();
   } else {
-    await page.getByRole('button', {name: 'More actions'}).click();
-    await page.getByRole('menuitem', {name, exact: true}).click();
+    await chooseViewerAction(page, name);
   }
 }
 
 /** Leaves the open matter, imports `bundlePath` as its next revision and opens it again. */
 export async function importRevision(app, bundlePath) {
   const {page} = app;
-  await page.getByRole('button', {name: 'Matters', exact: true}).click();
-  await app.pickFiles(
-    page.getByRole('button', {name: 'Import bundle file'}).first(),
-    bundlePath,
-  );
+  await pressButton(page, 'Matters');
+  await pickBundle(app, bundlePath);
   await page.getByRole('button', {name: 'Open matter'}).click();
 }

@@ -6,6 +6,14 @@ export async function importBundle(app, bundlePath) {
   await app.page.getByRole('button', {name: 'Done'}).click();
 }
 
+/** Picks the bundle at `bundlePath` with the button on Matters. */
+export function pickBundle(app, bundlePath) {
+  return app.pickFiles(
+    app.page.getByRole('button', {name: 'Import bundle file'}).first(),
+    bundlePath,
+  );
+}
+
 export async function chooseMatterAction(page, title, name) {
   await page.getByRole('button', {name: `Actions for ${title}`}).click();
   await page.getByRole('menuitem', {name}).click();

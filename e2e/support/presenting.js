@@ -1,9 +1,7 @@
 import {expect} from '@playwright/test';
+import {pressButton} from './buttons';
 import {decodeImage} from './pixels';
 import {openPage} from './viewer';
-
-export const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 export const getPresenterStatus = page => page.getByTestId('presenter-status');
 

@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 import {TEST_EMAIL} from '../../dev/fakes/backend/testCredentials';
+import {pressButton} from './buttons';
 import {chooseMatterAction} from './matters';
-import {pressButton} from './presenting';
 import {getGoToField} from './viewer';
 
 export const COLLEAGUE_EMAILS = [

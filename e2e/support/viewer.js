@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {pickBundle} from './matters';
 
 export const getGoToField = page => page.getByRole('textbox', {name: 'Go to'});
 
@@ -45,10 +46,7 @@ export async function getPageBox(page) {
 /** Signs in, imports the bundle at `bundlePath` and opens its matter. */
 export async function openBundle(app, bundlePath) {
   await app.signIn();
-  await app.pickFiles(
-    app.page.getByRole('button', {name: 'Import bundle file'}).first(),
-    bundlePath,
-  );
+  await pickBundle(app, bundlePath);
   await app.page.getByRole('button', {name: 'Open matter'}).click();
   await getGoToField(app.page).waitFor();
 }

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import {useMemo, useRef, useState} from 'react';
@@ -9,6 +8,7 @@ import {MenuButton} from 'common/Menu/MenuButton';
 import {Text} from 'common/Text/Text';
 import {PartyFilterChips} from 'components/Exhibits/PartyFilterChips';
 import {Panel} from 'components/Panel/Panel';
+import {PanelList} from 'components/Panel/PanelList';
 import {buildChronology, UNDATED} from 'domain/chronology';
 import {matchesPartyFilter, PartyFilter} from 'domain/exhibitFilter';
 import {formatNumber} from 'localization/format';
@@ -18,7 +18,6 @@ import {colors} from 'theme/colors';
 import {ChronologyRow} from './ChronologyRow';
 import styles from './styles';
 
-const NO_POSITION_TRACKING = {disabled: true};
 // A long jump lays out some 250 rows, which the list would otherwise keep mounted.
 const MAX_RECYCLED_ROWS = 20;
 
@@ -102,13 +101,12 @@ export function Chronology() {
       summary={formatNumber(rows.length - headers.length)}
       title={strings.matter.tabs.chronology}>
       {rows.length > 0 ? (
-        <FlashList
+        <PanelList
           contentContainerStyle={styles.list}
           data={rows}
           getItemType={getRowType}
           key={partyFilter}
           keyExtractor={getRowKey}
-          maintainVisibleContentPosition={NO_POSITION_TRACKING}
           maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
           ref={listRef}
           renderItem={renderRow}

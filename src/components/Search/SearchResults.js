@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {LoadingState} from 'common/LoadingState/LoadingState';
+import {PanelList} from 'components/Panel/PanelList';
 import {PartyFilter} from 'domain/exhibitFilter';
 import strings from 'localization/strings';
 import {selectMatterId} from 'store/matter/selectors';
@@ -21,7 +21,6 @@ import styles from './styles';
 
 const renderRow = ({item}) => <ResultRow result={item} />;
 const getRowKey = result => result.key;
-const NO_POSITION_TRACKING = {disabled: true};
 
 function NoResults({criteria: {query, partyFilter}}) {
   const dispatch = useDispatch();
@@ -80,13 +79,11 @@ export function SearchResults() {
     return <NoResults criteria={criteria} />;
   }
   return (
-    <FlashList
+    <PanelList
       contentContainerStyle={styles.list}
       data={results}
       key={`${criteria.partyFilter}/${criteria.query}`}
-      keyboardShouldPersistTaps="handled"
       keyExtractor={getRowKey}
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
       onEndReached={() =>
         results.length < totalCount && dispatch(moreResultsRequested())
       }

@@ -1,30 +1,22 @@
 import {parseExhibitFileName} from '../fileName.js';
 import {parseLabel} from '../label.js';
+import {roundRect} from '../pageFraction.js';
 import {getRangeRects, joinWords} from '../pageText.js';
 import {findCitations} from './findCitations.js';
 import {parseCitationLink} from './link.js';
 
 /** @typedef {{label: string, targetPage: number, rects: object[]}} PageLink One rect for each line. */
 
-const RECT_PRECISION = 10_000;
-
-function roundRect(rect) {
-  return Object.fromEntries(
-    Object.entries(rect).map(([key, value]) => [
-      key,
-      Math.round(value * RECT_PRECISION) / RECT_PRECISION,
-    ]),
-  );
-}
+const RECT_DECIMAL_COUNT = 4;
 
 /** Compares vertical centres, since the boxes of adjacent lines may touch. */
 function isOverlapping(linkRect, textRect) {
-  const centreY = textRect.y + textRect.height / 2;
+  const centerY = textRect.y + textRect.height / 2;
   return (
     linkRect.x < textRect.x + textRect.width &&
     textRect.x < linkRect.x + linkRect.width &&
-    linkRect.y <= centreY &&
-    centreY <= linkRect.y + linkRect.height
+    linkRect.y <= centerY &&
+    centerY <= linkRect.y + linkRect.height
   );
 }
 
@@ -117,7 +109,10 @@ export function findPageLinks({words, links}, matter, onConflict) {
     .map(({rect, uri}) => ({rect, ...resolveUri(uri, matter)}))
     .filter(link => link.label);
   return mergeLinks(findTextLinks(words, matter), pdfLinks, onConflict).map(
-    link => ({...link, rects: link.rects.map(roundRect)}),
+    link => ({
+      ...link,
+      rects: link.rects.map(rect => roundRect(rect, RECT_DECIMAL_COUNT)),
+    }),
   );
 }
 

@@ -1,12 +1,13 @@
+import {roundRect} from '../pageFraction.js';
 import {countReadableCharacters, isGarbled, joinWords} from '../pageText.js';
 
 // Fewer characters are a misread rule, logo or speck.
 const MIN_ADDED_CHARACTER_COUNT = 4;
 
 // One ten-thousandth of a page is finer than a pixel of the recognised image.
-const roundFraction = value => Math.round(value * 1e4) / 1e4;
+const RECT_DECIMAL_COUNT = 4;
 
-function containsCentre(rect, word) {
+function containsCenter(rect, word) {
   const x = word.x + word.width / 2;
   const y = word.y + word.height / 2;
   return (
@@ -31,7 +32,7 @@ export function mergeRecognizedWords(embeddedWords, recognizedWords) {
       word =>
         !keptWords.some(
           keptWord =>
-            containsCentre(keptWord, word) || containsCentre(word, keptWord),
+            containsCenter(keptWord, word) || containsCenter(word, keptWord),
         ),
     )
     .map(word => ({...word, lineIndex: firstLineIndex + word.lineIndex}));
@@ -44,9 +45,6 @@ export function mergeRecognizedWords(embeddedWords, recognizedWords) {
   return [...keptWords, ...addedWords].map(word => ({
     text: word.text,
     lineIndex: word.lineIndex,
-    x: roundFraction(word.x),
-    y: roundFraction(word.y),
-    width: roundFraction(word.width),
-    height: roundFraction(word.height),
+    ...roundRect(word, RECT_DECIMAL_COUNT),
   }));
 }

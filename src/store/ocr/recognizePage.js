@@ -1,3 +1,4 @@
+import {clamp} from 'domain/clamp';
 import {mergeRecognizedWords} from 'domain/ocr/mergeWords';
 import {
   countPlausibleCharacters,
@@ -58,7 +59,7 @@ export async function recognizePage({services, pageCache}, source) {
   const lease = pageCache.acquireImage(
     createWholePageRequest(
       source,
-      Math.min(Math.max(longEdge, MIN_LONG_EDGE), MAX_LONG_EDGE),
+      clamp(longEdge, MIN_LONG_EDGE, MAX_LONG_EDGE),
     ),
     RenderPriority.BACKGROUND,
   );
