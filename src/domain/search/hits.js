@@ -31,7 +31,7 @@ function mergeRanges(ranges) {
 }
 
 /** Returns the `{start, end}` range of each occurrence of a term in `text`, in text order. */
-export function findHitRanges(text, terms) {
+function findHitRanges(text, terms) {
   const ranges = [];
   for (const locatedTokens of locateTokenVariants(text)) {
     locatedTokens.forEach(({start}, index) => {
@@ -104,10 +104,11 @@ export function createSnippet(text, terms) {
   const getText = (from, to) =>
     trimmedText.slice(from, to).replace(BROKEN_LINES, '-').replace(/\s+/g, ' ');
 
+  const shownHits = hits.filter(hit => hit.start >= start && hit.end <= end);
   const segments = [];
   let prefix = start > 0 ? '…' : '';
   let position = start;
-  for (const hit of hits.filter(range => range.end <= end)) {
+  for (const hit of shownHits) {
     segments.push(
       {text: prefix + getText(position, hit.start), isHit: false},
       {text: getText(hit.start, hit.end), isHit: true},

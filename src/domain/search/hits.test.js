@@ -39,6 +39,14 @@ describe('createSnippet', () => {
     );
   });
 
+  test('omits the hits before the preferred passage', () => {
+    const text = `port ${'other '.repeat(50)}knocking on the port side`;
+
+    expect(formatSnippet(text, 'port knocking')).toMatch(
+      /^…(other ){3}\[knocking\]/,
+    );
+  });
+
   test('marks overlapping hits once', () => {
     expect(formatSnippet('a port thruster', '"port thruster" port')).toBe(
       'a [port thruster]',
