@@ -56,6 +56,23 @@ describe('a label that the matter lacks', () => {
   });
 });
 
+test.each([
+  ['an amount', 'Exhibit C-41, Shares valued at 45.', [1]],
+  ['a time', 'Exhibit C-41, Email of 3 May 2020 at 1430.', [1]],
+  ['a time before a page', 'Exhibit C-41, Email sent at 1030, p. 4.', [4]],
+  ['another exhibit’s page', 'C-41 and R-7, pp. 3 and 5 respectively.', [1, 1]],
+])('%s is not taken for the cited page', (_, text, expectedPages) => {
+  expect(findTargets(text).map(({page}) => page)).toEqual(expectedPages);
+});
+
+test.each([
+  ['R-7 at 3 and C-41 at 5.', [3, 5]],
+  ['Exhibit C-41, Letter at 3.', [3]],
+  ['Exhibit C-41, in particular pp. 3-4.', [3]],
+])('reads the pages of "%s"', (text, expectedPages) => {
+  expect(findTargets(text).map(({page}) => page)).toEqual(expectedPages);
+});
+
 describe('the range of a citation', () => {
   test('covers the keyword, the label and an adjacent page', () => {
     expect(findCitedText('As shown (Exhibit C-41, pp. 3-5).')).toEqual([

@@ -9,6 +9,9 @@ import {parseCitationLink} from './link.js';
 
 const RECT_DECIMAL_COUNT = 4;
 
+/** The page's own number on its last line, which a citation that ends the page must not adopt. */
+const PAGE_FOOTER_PATTERN = /\n(?:page )?\d{1,5}(?: ?(?:of|\/) ?\d{1,5})?$/i;
+
 /** Compares vertical centres, since the boxes of adjacent lines may touch. */
 function isOverlapping(linkRect, textRect) {
   const centerY = textRect.y + textRect.height / 2;
@@ -64,7 +67,7 @@ function resolveUri(uri, {matterId, prefixes, findFileLabel}) {
 
 function findTextLinks(words, matter) {
   const {text, offsets} = joinWords(words);
-  return findCitations(text, matter).map(
+  return findCitations(text.replace(PAGE_FOOTER_PATTERN, ''), matter).map(
     ({label, page, startIndex, endIndex}) => ({
       label,
       targetPage: page,

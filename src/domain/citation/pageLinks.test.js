@@ -17,6 +17,28 @@ test.each([
   ['app://matter/aster/brief/memorial?page=2', []],
   ['https://example.org/cases/C-41.pdf', []],
   ['Exhibits/X-41.pdf', []],
-])('resolves the PDF link %s to %j without a list of files', (uri, expected) => {
-  expect(findUriTargets(uri)).toEqual(expected);
+])(
+  'resolves the PDF link %s to %j without a list of files',
+  (uri, expected) => {
+    expect(findUriTargets(uri)).toEqual(expected);
+  },
+);
+
+test.each([
+  ['See Exhibit C-41', 'Page 3 of 40'],
+  ['See Exhibit C-41, p.', '12'],
+])('"%s" does not take its page from the footer "%s"', (...lines) => {
+  const words = lines.map((text, lineIndex) => ({
+    text,
+    lineIndex,
+    x: 0.1,
+    y: 0.8 + lineIndex / 10,
+    width: 0.3,
+    height: 0.02,
+  }));
+  const matter = {prefixes: ['C'], labels: new Set(['C-41'])};
+
+  expect(findPageLinks({words, links: []}, matter)).toMatchObject([
+    {label: 'C-41', targetPage: 1},
+  ]);
 });

@@ -19,18 +19,21 @@ const REPORTING_VERB = createAlternation(`
   shows states says records confirms provides reads notes explains is was
 `);
 // "at 3" is a page only where the citation ends: not in "at 3 pm" or "at 10.30".
-const BARE_PAGE = `at\\s{1,4}${PAGE_NUMBER}${RANGE_END}(?=${SPACE}(?:[;()\\[\\]]|[.,](?!\\d)|and\\s\\d|n\\.|${REPORTING_VERB}\\b|$))`;
+const BARE_PAGE = `at\\s{1,4}${PAGE_NUMBER}${RANGE_END}(?=${SPACE}(?:[;()\\[\\]]|[.,](?!\\d)|and\\s(?:\\d|$)|n\\.|${REPORTING_VERB}\\b|$))`;
 const PAGE = `(?:${EXPLICIT_PAGE}|${BARE_PAGE})`;
+const EMPHASIS = '(?:esp\\.|especially|in\\sparticular)';
+// Without a comma, "at" may introduce an amount or a time: "valued at 45", "Email at 1430".
+const QUANTITY = `(?:(?<=(?:[a-z]{3}ed|\\b(?:sent|set|sold|held))\\s)at\\s{1,4}\\d|at\\s{1,4}\\d{4})`;
 
 const ADJACENT_PAGE_PATTERN = compilePattern(
-  `^[)\\]]?${SPACE}[,:/]?${SPACE}[(\\[]?${PAGE}`,
+  `^[)\\]]?${SPACE}[,:/]?${SPACE}[(\\[]?(?:${EMPHASIS}\\s{1,4})?${PAGE}`,
 );
 const PDF_PAGE_PATTERN = compilePattern(
   `^${SPACE}[,(\\[]${SPACE}pdf${SPACE}${EXPLICIT_PAGE}`,
 );
 const PINPOINT_PATTERN = compilePattern(`^,?${SPACE}(?=at\\s)${PAGE}`);
 const DESCRIBED_PAGE_PATTERN = compilePattern(
-  `(?:[,(]|\\)|\\s(?=at\\s|pp?\\.))${SPACE}${PAGE}`,
+  `(?:[,(]|\\)|\\s(?!${QUANTITY})(?=at\\s|pp?\\.))${SPACE}${PAGE}`,
 );
 const LOWER_CASE_DESCRIPTION = createAlternation(`
   paras? paragraphs? clause dated letter e-?mails? minutes memo memorandum
@@ -40,7 +43,8 @@ const DESCRIPTION_START_PATTERN = new RegExp(
   `^${SPACE}(?:[,:(\\[]|${DASH})${SPACE}(?:[A-ZÀ-Þ\\d"“‘'¶§]|${LOWER_CASE_DESCRIPTION}\\b)`,
 );
 const OTHER_OWNER_PATTERN = compilePattern(
-  `^${FURTHER_PAGES}\\s{1,4}(?:of\\s{1,4}(?!\\d|(?:the\\s)?pdf)|above|below|supra|infra)`,
+  `^${FURTHER_PAGES}(?:,?\\s{1,4}respectively|`,
+  `\\s{1,4}(?:of\\s{1,4}(?!\\d|(?:the\\s)?pdf)|above|below|supra|infra))`,
 );
 const PAGE_BEFORE_PATTERN = compilePattern(
   `(?:(?:^|[\\s(])${PAGE_KEYWORD}|,${SPACE}at)${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}`,
