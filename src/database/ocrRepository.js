@@ -10,8 +10,7 @@ const IS_PENDING_TASK =
   "exhibitId = ? AND state = 'pending' AND page = ? AND documentSha256 = ?";
 const getTaskParams = task => [task.exhibitId, task.page, task.documentSha256];
 
-const REQUEUE = `UPDATE OcrPage SET state = 'pending', startCount = 0
-  WHERE state IN ('failed', 'cleared')`;
+const REQUEUE = "UPDATE OcrPage SET state = 'pending', startCount = 0";
 
 /** Derives `ocrState` from the pages, for the Exhibit rows whose `column` equals `value`. */
 function buildExhibitStateUpdate(column, value) {
@@ -158,14 +157,21 @@ export function clearRecognizedText(database, matterId) {
 /** Queues the matter's failed and cleared pages again. */
 export function requeueOcrPages(database, matterId) {
   return database.executeBatch([
-    [`${REQUEUE} AND matterId = ?`, [matterId]],
+    [
+      `${REQUEUE} WHERE state IN ('failed', 'cleared') AND matterId = ?`,
+      [matterId],
+    ],
     buildExhibitStateUpdate('matterId', matterId),
   ]);
 }
 
+/** Also resets a pending page, whose `startCount` includes the runs that the user cancelled. */
 export function requeueOcrPage(database, exhibitId, page) {
   return database.executeBatch([
-    [`${REQUEUE} AND exhibitId = ? AND page = ?`, [exhibitId, page]],
+    [
+      `${REQUEUE} WHERE state <> 'done' AND exhibitId = ? AND page = ?`,
+      [exhibitId, page],
+    ],
     buildExhibitStateUpdate('id', exhibitId),
   ]);
 }

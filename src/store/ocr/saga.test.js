@@ -1,5 +1,9 @@
 import {NavigationCause} from 'domain/navigationCause';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
+import {
+  recognitionCancelled,
+  recognitionRequested,
+} from 'store/citations/slice';
 import {tabOpened} from 'store/layout/slice';
 import {matterOpenRequested} from 'store/matter/slice';
 import {queryChanged, selectSearch} from 'store/search/slice';
@@ -176,6 +180,25 @@ test('gives up on a page during which the app ended three times', async () => {
   await waitForCount('done', 2);
 
   expect(await listOcrStates()).toEqual(['failed', 'done']);
+});
+
+test('recognises a page after the user cancelled it three times', async () => {
+  const request = recognitionRequested(getTestExhibitId('C-1'));
+  await openMatter();
+  for (let cancelCount = 0; cancelCount < 3; cancelCount++) {
+    const recognitionStart = blockNextRecognition();
+    tablet.store.dispatch(request);
+    const finishRecognition = await recognitionStart;
+    tablet.store.dispatch(recognitionCancelled());
+    finishRecognition();
+  }
+
+  tablet.store.dispatch(request);
+  await tablet.waitForState(
+    state => selectOcrCounts(state, MATTER_ID).pending === 2,
+  );
+
+  expect(await listOcrStates()).toEqual(['done', 'pending']);
 });
 
 test('retries a failed page once', async () => {

@@ -46,7 +46,7 @@ async function receiveNote(label) {
   tablet.store.dispatch(teamChangesReceived());
 }
 
-test('a late document takes its place in the results on screen', async () => {
+test('a late document joins the results on screen in exhibit order', async () => {
   tablet.services.filePicker.queueSelection(
     writeTestFile(await createTextPdf(['ask']), 'C-2 Invoice.pdf'),
   );
