@@ -16,7 +16,11 @@ import {ErrorCode} from 'services/errorCodes';
 import {callRepository, withFailureToast} from 'store/effects';
 import {authenticateForMatter} from 'store/lock/authenticate';
 import {matterOpenRequested} from 'store/matter/slice';
-import {getStorageContext, refreshChangedMatter} from 'store/matters/saga';
+import {
+  getStorageContext,
+  refreshChangedMatter,
+  retryFailedWrites,
+} from 'store/matters/saga';
 import {callAsyncOperation} from 'store/sagaBridge';
 import {describeFailure} from './describeFailure';
 import {importBundle} from './pipeline/importBundle';
@@ -64,6 +68,7 @@ function createCallbacks({signal, runEffect, dispatch}) {
 }
 
 function* runImport(request) {
+  yield call(retryFailedWrites);
   const context = yield call(getStorageContext);
   try {
     return yield call(

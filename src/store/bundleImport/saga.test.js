@@ -11,6 +11,8 @@ import {
   selectDeletion,
   selectMatters,
 } from 'store/matters/slice';
+import {noteChanged} from 'store/notes/slice';
+import {selectHasWriteFailed} from 'store/pendingWrites/slice';
 import {selectToast} from 'store/toast/slice';
 import {selectWorkspace} from 'store/workspace/slice';
 import {createTestStore} from '../../../dev/testing/createTestStore';
@@ -21,6 +23,7 @@ import {
 } from '../../../dev/testing/importFile';
 import {createSignedInStore, signIn} from '../../../dev/testing/signIn';
 import {
+  getTestExhibitId,
   MATTER_ID,
   PASSPHRASE,
   writeTestBundle,
@@ -126,6 +129,27 @@ describe('a picked file', () => {
 
     await tablet.waitForState(state => selectMatter(state).revision === 2);
     expect(tablet.select(selectExhibits)[0].label).toBe('C-7');
+  });
+
+  test('keeps a withdrawn exhibit whose only note failed to save', async () => {
+    const exhibitId = getTestExhibitId('R-1');
+    const matterId = await importFile(tablet, await writeTestBundle());
+    tablet.store.dispatch(matterOpenRequested({matterId}));
+    await tablet.waitForState(selectMatter);
+    tablet.services.database.setWriteError(ErrorCode.DISK_FULL);
+    tablet.store.dispatch(noteChanged({exhibitId, body: 'Ask about this'}));
+    await tablet.waitForState(selectHasWriteFailed);
+    tablet.services.database.setWriteError(null);
+
+    await importFile(
+      tablet,
+      await writeTestBundle({revision: 2, exhibits: OTHER_EXHIBITS}),
+    );
+
+    await tablet.waitForState(state => selectMatter(state).revision === 2);
+    expect(tablet.select(selectExhibits)).toContainEqual(
+      expect.objectContaining({id: exhibitId, isWithdrawn: true}),
+    );
   });
 });
 

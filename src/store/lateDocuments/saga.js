@@ -21,7 +21,11 @@ import {
 } from 'store/effects';
 import {authenticateForOpening} from 'store/lock/authenticate';
 import {matterClosed} from 'store/matter/slice';
-import {getStorageContext, refreshChangedMatter} from 'store/matters/saga';
+import {
+  getStorageContext,
+  refreshChangedMatter,
+  retryFailedWrites,
+} from 'store/matters/saga';
 import {callAsyncOperation} from 'store/sagaBridge';
 import {toastShown} from 'store/toast/slice';
 import {
@@ -131,6 +135,7 @@ function* addPickedDocuments({payload: matterId}) {
 function* confirmAndRemoveDocument({payload: exhibit}) {
   yield put(removalProposed(exhibit));
   if ((yield take(removalAnswered)).payload) {
+    yield call(retryFailedWrites);
     yield call(removeAddedDocument, yield call(getStorageContext), exhibit);
     yield call(refreshChangedMatter, exhibit.matterId);
   }

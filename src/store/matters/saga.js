@@ -19,6 +19,10 @@ import {callRepository, withFailureToast} from 'store/effects';
 import {authenticateForMatter} from 'store/lock/authenticate';
 import {selectMatterId} from 'store/matter/selectors';
 import {matterRefreshRequested} from 'store/matter/slice';
+import {
+  selectHasWriteFailed,
+  writeRetryRequested,
+} from 'store/pendingWrites/slice';
 import {toastShown} from 'store/toast/slice';
 import {
   deletionClosed,
@@ -38,6 +42,16 @@ export function* getStorageContext() {
     services: getContext('services'),
     workspace: getContext('workspace'),
   });
+}
+
+/**
+ * Retries the markings and notes that failed to save. Database calls run in call order, so a
+ * transaction that follows sees them when it decides which documents carry work.
+ */
+export function* retryFailedWrites() {
+  if (yield select(selectHasWriteFailed)) {
+    yield put(writeRetryRequested());
+  }
 }
 
 function* loadMatters() {

@@ -1,4 +1,9 @@
+import {
+  buildMatterStateSave,
+  findMatterState,
+} from 'database/matterStateRepository';
 import {listParties} from 'database/partyRepository';
+import {insertShownPage} from 'database/shownPageRepository';
 import {createTestWorkspace} from '../../../../dev/testing/createTestWorkspace';
 import {
   BRIEF_ID,
@@ -68,6 +73,31 @@ describe('a new revision', () => {
       ClockRun,
       Party,
     });
+  });
+
+  test('keeps the sync cursor', async () => {
+    const cursor = {revision: 7, keyId: null};
+    await tablet.database.executeBatch(
+      buildMatterStateSave(MATTER_ID, 'syncCursor', cursor),
+    );
+
+    await importRevision();
+
+    expect(
+      await findMatterState(tablet.database, MATTER_ID, 'syncCursor'),
+    ).toEqual(cursor);
+  });
+
+  test('keeps a withdrawn exhibit that the tribunal was shown', async () => {
+    await insertShownPage(tablet.database, MATTER_ID, {
+      exhibitId: getTestExhibitId('R-1'),
+      page: 1,
+      shownAt: 1,
+    });
+
+    await importRevision();
+
+    expect((await tablet.findExhibit('R-1')).isWithdrawn).toBe(true);
   });
 
   test('keeps the recognised text of an unchanged document', async () => {
