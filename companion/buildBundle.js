@@ -130,7 +130,8 @@ async function readInput(options, report) {
     );
   }
   const files = listFiles(directory, report);
-  const matter = applyMatterOptions(await readMatterFile(directory), options);
+  const savedMatter = await readMatterFile(directory);
+  const matter = applyMatterOptions(savedMatter, options);
   const passphrase = matter.encrypted ? await getPassphrase() : undefined;
   if (matter.encrypted && !passphrase) {
     throw new InputError('This matter is encrypted and needs a passphrase.');
@@ -140,12 +141,14 @@ async function readInput(options, report) {
     report,
   );
   checkSize(sources, report);
-  return {previousMatter: matter, passphrase, sources};
+  const hasNewIdentity =
+    matter.revision === 0 || matter.syncKey !== savedMatter.syncKey;
+  return {previousMatter: matter, hasNewIdentity, passphrase, sources};
 }
 
 /** Writes each document as soon as it is read, and the manifest last. */
 async function writeRevision(input, options, pool, report) {
-  const {previousMatter, passphrase, sources} = input;
+  const {previousMatter, hasNewIdentity, passphrase, sources} = input;
   const {directory, outputPath, cacheDirectory, onProgress} = options;
   const cache = new AnalysisCache(cacheDirectory);
   const analyses = new Map();
@@ -181,8 +184,10 @@ async function writeRevision(input, options, pool, report) {
       throw new ReportedError();
     }
     matter = revision.matter;
-    // The matter's id and key are saved first, so that no bundle exists whose successor lacks them.
-    await writeMatterFile(directory, matter);
+    // A new id or key is saved first, so that no bundle exists whose successor lacks it.
+    if (hasNewIdentity) {
+      await writeMatterFile(directory, matter);
+    }
     return revision.manifest;
   }
 

@@ -53,7 +53,7 @@ export function getDocumentEntries({sha256, textSha256, pdf, text}) {
 
 function readEntryContent({content, sha256}) {
   if (typeof content !== 'string') {
-    return Buffer.from(content);
+    return Buffer.from(content.buffer, content.byteOffset, content.length);
   }
   const bytes = readFileSync(content);
   if (hashBytes(bytes) !== sha256) {

@@ -3,6 +3,7 @@ import {parse as parseCsv} from 'csv-parse/sync';
 import {InputError} from '../report.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_HEADER_ROW = 100;
 
 /** A date cell is as precise as its number format: "mmm-yy" states no day. */
 function formatDateCell(date, numberFormat = 'd') {
@@ -67,9 +68,11 @@ function readDelimitedText(bytes, name, isHeader) {
     });
   // The delimiter is the one that splits a row into a header; a caption above it may contain any.
   const delimiter = DELIMITERS.find(candidate =>
-    parseRecords({delimiter: candidate, skip_records_with_error: true}).some(
-      isHeader,
-    ),
+    parseRecords({
+      delimiter: candidate,
+      skip_records_with_error: true,
+      to: MAX_HEADER_ROW,
+    }).some(isHeader),
   );
   try {
     const rows = parseRecords({delimiter}).map((cells, index) => ({
