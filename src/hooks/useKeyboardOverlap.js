@@ -10,9 +10,10 @@ export function useKeyboardOverlap() {
   const [overlapHeight, setOverlapHeight] = useState(0);
 
   useEffect(() => {
+    // iPadOS reports a screenY of 0 with Prefer Cross-Fade Transitions, which is no position.
     const measureOverlap = ({screenY}) =>
       viewRef.current?.measureInWindow((x, y, width, height) =>
-        setOverlapHeight(Math.max(0, y + height - screenY)),
+        setOverlapHeight(screenY > 0 ? Math.max(0, y + height - screenY) : 0),
       );
     if (Keyboard.isVisible()) {
       measureOverlap(Keyboard.metrics());
