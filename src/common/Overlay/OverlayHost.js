@@ -31,6 +31,8 @@ export function OverlayHost({children}) {
   return (
     <OverlayContext value={setOverlay}>
       <View
+        // A flattened view would re-parent every native view when importantForAccessibility changes.
+        collapsable={false}
         importantForAccessibility={
           hasModalOverlay ? 'no-hide-descendants' : 'auto'
         }

@@ -71,6 +71,7 @@ export function MarkedPagePreview({document, page, markups, label}) {
 
   return (
     <View
+      accessible
       aria-label={label}
       onLayout={({nativeEvent: {layout}}) =>
         setViewSize({width: layout.width, height: layout.height})

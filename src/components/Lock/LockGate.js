@@ -22,7 +22,11 @@ export function LockGate({children}) {
   return (
     <>
       {!isLocked && (
-        <View aria-hidden={isPrompting || isTimerRunning} style={styles.app}>
+        <View
+          aria-hidden={isPrompting || isTimerRunning}
+          // A flattened view would re-parent every native view when aria-hidden changes.
+          collapsable={false}
+          style={styles.app}>
           {children}
         </View>
       )}
