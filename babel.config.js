@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const SOURCE_DIRECTORIES = [
   'assets',
   'common',
@@ -24,10 +22,9 @@ module.exports = {
     [
       'module-resolver',
       {
-        alias: {
-          [aliasPattern]: ([importPath]) =>
-            path.join(__dirname, 'src', importPath),
-        },
+        cwd: __dirname,
+        // The target is relative, because Metro shares its transform cache between checkouts.
+        alias: {[aliasPattern]: ([importPath]) => `./src/${importPath}`},
       },
     ],
     '@babel/plugin-transform-export-namespace-from',
