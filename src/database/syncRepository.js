@@ -53,10 +53,21 @@ export async function listPendingRecords(database, matterId, {afterId, limit}) {
   return rows.map(convertPendingRow);
 }
 
-/** Returns 0 unless the cursor was stored with `keyId`: another key may read what was skipped. */
-export async function findSyncRevision(database, matterId, keyId) {
-  const cursor = await findMatterState(database, matterId, CURSOR_STATE);
-  return cursor?.keyId === keyId ? cursor.revision : 0;
+/** @returns {Promise<{revision: number, keyId: string|null}|null>} Null before the first sync. */
+export function findSyncCursor(database, matterId) {
+  return findMatterState(database, matterId, CURSOR_STATE);
+}
+
+/** Queues the records of `authorId` as later versions, and resets the cursor for `keyId`. */
+export function requeueRecords(database, matterId, {authorId, keyId}) {
+  return database.executeBatch([
+    ...Object.values(TABLES_BY_KIND).map(table => [
+      `UPDATE ${table} SET isPendingSync = 1, updatedAt = updatedAt + 1
+       WHERE matterId = ? AND authorId = ?`,
+      [matterId, authorId],
+    ]),
+    ...buildMatterStateSave(matterId, CURSOR_STATE, {revision: 0, keyId}),
+  ]);
 }
 
 /** Dequeues the version that was sent, with the server's timestamp. A row edited since stays queued. */

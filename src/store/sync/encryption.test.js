@@ -5,6 +5,7 @@ import {
   AMARA,
   createSyncTablet,
   createTeamServer,
+  publishTestMatter,
   TOM,
 } from '../../../dev/testing/syncTablet';
 import {
@@ -122,5 +123,42 @@ describe('an encrypted matter', () => {
     await tom.sync();
 
     expect(await tom.readNotes()).toMatchObject([{body: 'Ask'}]);
+  });
+});
+
+describe('a shared matter that becomes encrypted', () => {
+  let encryptedPath;
+  let server;
+  let amara;
+
+  beforeEach(async () => {
+    encryptedPath ??= await writeTestBundle({isEncrypted: true, revision: 2});
+    server = await createTeamServer();
+    amara = await createSyncTablet(server, AMARA, await writeTestBundle());
+    await amara.writeNote('Privileged');
+    await amara.writeMarkup();
+    await amara.sync();
+    await publishTestMatter(server, 'bundle', {encrypted: true, revision: 2});
+    await amara.importFile(encryptedPath);
+    await amara.sync();
+  });
+
+  test('delivers the earlier work to a tablet that has only the encrypted revision', async () => {
+    const tom = await createSyncTablet(server, TOM, encryptedPath);
+
+    await tom.sync();
+
+    expect(await tom.readNotes()).toMatchObject([{body: 'Privileged'}]);
+    expect(await tom.readMarkups()).toHaveLength(1);
+  });
+
+  test('replaces the plaintext on the server', async () => {
+    const {records} = await server.syncMatter(amara.session, MATTER_ID, {
+      sinceRevision: 0,
+      records: [],
+    });
+
+    expect(records).toHaveLength(2);
+    expect(JSON.stringify(records)).not.toMatch(/Privileged|exhibitId/);
   });
 });

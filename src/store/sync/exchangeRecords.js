@@ -1,8 +1,9 @@
 import {call, delay, put, select} from 'redux-saga/effects';
 import {findMatter} from 'database/matterRepository';
 import {
-  findSyncRevision,
+  findSyncCursor,
   listPendingRecords,
+  requeueRecords,
   saveSyncPage,
 } from 'database/syncRepository';
 import {callBackend} from 'store/account/callBackend';
@@ -83,6 +84,36 @@ function* assertPlaintextAllowed(matterId) {
   }
 }
 
+function* savePage(matterId, page) {
+  try {
+    yield call(callRepository, saveSyncPage, matterId, page);
+  } finally {
+    // Cancelling the sync does not cancel the write, and a note left stale could be typed over.
+    if (
+      page.records.length > 0 &&
+      matterId === (yield select(selectMatterId))
+    ) {
+      yield put(teamChangesReceived());
+    }
+  }
+}
+
+/**
+ * Returns the revision to sync from. After a change of key it is 0, because skipped records may now
+ * be readable, and the author's records are queued to replace those that the new key cannot read.
+ */
+function* prepareCursor({matterId, authorId, codec: {keyId}}) {
+  const cursor = yield call(callRepository, findSyncCursor, matterId);
+  if (cursor?.keyId === keyId) {
+    return cursor.revision;
+  }
+  // Without a key, queueing would send in plaintext what was sent encrypted.
+  if (cursor && keyId !== null) {
+    yield call(callRepository, requeueRecords, matterId, {authorId, keyId});
+  }
+  return 0;
+}
+
 function* exchangePage({matterId, codec}, sinceRevision, changes, requestedAt) {
   if (codec.keyId === null && changes.length > 0) {
     yield call(assertPlaintextAllowed, matterId);
@@ -97,15 +128,12 @@ function* exchangePage({matterId, codec}, sinceRevision, changes, requestedAt) {
     ...acknowledgements.flatMap(({winner}) => winner ?? []),
     ...(yield call(parseRecords, response.records, changes, codec)),
   ];
-  yield call(callRepository, saveSyncPage, matterId, {
+  yield call(savePage, matterId, {
     acknowledgements,
     records,
     cursor: {revision, keyId: codec.keyId},
     requestedAt,
   });
-  if (records.length > 0 && matterId === (yield select(selectMatterId))) {
-    yield put(teamChangesReceived());
-  }
   const refusedCount = changes.length - acknowledgements.length;
   return {revision, hasMore, refusedCount};
 }
@@ -120,12 +148,7 @@ export function* exchangeRecords(matterId) {
   const matter = yield call(callRepository, findMatter, matterId);
   const codec = yield call(loadPayloadCodec, context, matter);
   const job = {matterId, codec, authorId: context.workspace.userId};
-  let revision = yield call(
-    callRepository,
-    findSyncRevision,
-    matterId,
-    codec.keyId,
-  );
+  let revision = yield call(prepareCursor, job);
   let afterId = '';
   let refusedCount = 0;
   let isComplete = false;

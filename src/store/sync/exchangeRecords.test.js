@@ -14,6 +14,7 @@ import {
   MATTER_ID,
   writeTestBundle,
 } from '../../../dev/testing/testBundles';
+import {teamChangesReceived} from './actions';
 
 const HOUR_MS = 3600000;
 const EXHIBIT_ID = getTestExhibitId('C-1');
@@ -151,6 +152,23 @@ test('does not report the echo of a note as a change', async () => {
   await amara.sync();
 
   expect(amara.actions).toEqual([]);
+});
+
+test('reports a page whose write had started when the sync was cancelled', async () => {
+  await tom.writeNote('From Tom');
+  await tom.sync();
+  const {database} = amara.workspace;
+  const {executeBatch} = database;
+  const task = amara.startSync();
+  jest.spyOn(database, 'executeBatch').mockImplementationOnce(statements => {
+    queueMicrotask(() => task.cancel());
+    return executeBatch(statements);
+  });
+
+  await task.toPromise();
+
+  expect(await readBodies(amara)).toEqual(['From Tom']);
+  expect(amara.actions).toEqual([teamChangesReceived()]);
 });
 
 test('adopts the clamped timestamp of a fast clock, so that a later edit elsewhere wins', async () => {

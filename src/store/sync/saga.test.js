@@ -136,6 +136,32 @@ test("shows a colleague's note when the server announces it", async () => {
   ]);
 });
 
+test('reconnects a closed WebSocket and receives its announcements', async () => {
+  const {backend} = app.services;
+  const {subscribeToMatter} = backend;
+  const reconnection = new Promise(resolve => {
+    jest
+      .spyOn(backend, 'subscribeToMatter')
+      .mockImplementationOnce((session, matterId, {onClose}) => {
+        queueMicrotask(() => onClose(new Error('socket closed')));
+        return () => {};
+      })
+      .mockImplementationOnce((...socketArguments) => {
+        resolve();
+        return subscribeToMatter(...socketArguments);
+      });
+  });
+  await startSharing();
+  await openMatter();
+  await reconnection;
+
+  await tom.writeNote('From Tom');
+  await tom.sync();
+
+  await app.waitForState(state => selectNotes(state).length > 0);
+  expect(app.select(selectNotes)).toMatchObject([{body: 'From Tom'}]);
+});
+
 test('queues offline without a request, and sends for a closed matter on reconnection', async () => {
   await startSharing();
   await openMatter();
