@@ -1,3 +1,4 @@
+import {dirname} from 'node:path';
 import {decodePDFRawStream, PDFDocument, PDFName} from '@cantoo/pdf-lib';
 import {matterClosed} from 'store/matter/slice';
 import {selectCurrentMarkups} from 'store/markup/selectors';
@@ -96,10 +97,46 @@ test.each([
 
   app.dispatch(action);
 
-  await waitForRemoval(fileSystem, path);
+  // The recursive removal reaches the share's own directory after the file.
+  await waitForRemoval(fileSystem, dirname(dirname(path)));
   expect(
     await fileSystem.listDirectory(`${fileSystem.cacheDirectory}/share`),
   ).toEqual([]);
+});
+
+describe('on Android, a shared file', () => {
+  const FIVE_MINUTES_MS = 300000;
+  let fileSystem;
+  let path;
+
+  beforeEach(async () => {
+    ({fileSystem} = app.services);
+    app.services.device.platform = 'android';
+    openShare();
+    await waitForPreview();
+    jest.spyOn(fileSystem, 'remove');
+    jest.useFakeTimers({advanceTimers: true});
+    ({path} = await confirmShare());
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('stays for the chosen app to read, and is removed after five minutes', async () => {
+    await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS / 2);
+    expect(fileSystem.remove).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS / 2);
+
+    await waitForRemoval(fileSystem, path);
+    expect(await fileSystem.exists(path)).toBe(false);
+  });
+
+  test('is removed when the matter closes', async () => {
+    app.dispatch(matterClosed());
+
+    await waitForRemoval(fileSystem, path);
+    expect(await fileSystem.exists(path)).toBe(false);
+  });
 });
 
 test('removes the file of a terminated app at start-up', async () => {
