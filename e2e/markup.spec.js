@@ -145,6 +145,24 @@ test.describe('the pen', () => {
     await expect(getMarkupShapes(page)).toHaveCount(1);
   });
 
+  test('that could not be saved is reported on Matters too', async ({
+    app,
+    page,
+  }) => {
+    await app.callService('database', 'failNextWrite');
+    await drawLine(app);
+    await expect(page.getByText('could not be saved')).toBeVisible();
+
+    await pressButton(page, 'Matters');
+
+    await expect(
+      page.getByRole('button', {name: 'Import bundle file'}),
+    ).toBeVisible();
+    await expect(
+      page.getByRole('alert').filter({hasText: 'not saved yet'}),
+    ).toBeVisible();
+  });
+
   test('keeps its colour while the highlighter has another', async ({
     app,
     page,

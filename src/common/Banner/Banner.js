@@ -12,13 +12,19 @@ export function Banner({
   message,
   actionLabel,
   onAction,
+  isEdgeToEdge,
   style,
 }) {
   const {color, backgroundColor} = tones[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.banner, {backgroundColor}, style]}>
+      style={[
+        styles.banner,
+        isEdgeToEdge && styles.edgeToEdge,
+        {backgroundColor},
+        style,
+      ]}>
       <Icon color={color} icon={icon} size={18} />
       <Text style={styles.message}>{message}</Text>
       {actionLabel && (

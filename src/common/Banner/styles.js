@@ -10,6 +10,7 @@ export default StyleSheet.create({
     gap: 12,
     borderRadius: radii.control,
   },
+  edgeToEdge: {borderRadius: 0},
   message: {flex: 1, paddingVertical: 10},
   action: {
     minWidth: sizes.touchTarget,

@@ -7,7 +7,6 @@ import strings from 'localization/strings';
 import {selectEarlierPages} from 'store/markup/selectors';
 
 import {EarlierMarkupsDialog} from './EarlierMarkupsDialog';
-import styles from './styles';
 
 function EarlierMarkupsReview({earlierPages}) {
   const [reviewIndex, setReviewIndex] = useState(null);
@@ -24,9 +23,9 @@ function EarlierMarkupsReview({earlierPages}) {
       <Banner
         actionLabel={strings.markup.earlier.review}
         icon={FileClock}
+        isEdgeToEdge
         message={strings.markup.earlier.banner(markupCount)}
         onAction={() => setReviewIndex(0)}
-        style={styles.banner}
         tone="warning"
       />
       {reviewIndex !== null && (

@@ -4,8 +4,8 @@ import {colors} from 'theme/colors';
 import {radii, sizes} from 'theme/metrics';
 
 export default StyleSheet.create({
-  banner: {borderRadius: 0},
-  columns: {gap: 16},
+  // Stacked, the current version comes first, so that Keep is not offered before it is seen.
+  columns: {flexDirection: 'column-reverse', gap: 16},
   wideColumns: {flexDirection: 'row'},
   flexible: {flex: 1},
   columnHeader: {

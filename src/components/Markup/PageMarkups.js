@@ -4,7 +4,7 @@ import {MarkupLayers} from 'components/MarkupShapes/MarkupLayers';
 import {useActiveStroke} from 'components/MarkupShapes/useActiveStroke';
 import {useViewer} from 'components/Viewer/useViewer';
 import {getPageKey} from 'domain/markup/content';
-import {selectVisibleMarkups} from 'store/markup/selectors';
+import {selectVisibleMarkups} from 'store/markup/visibility';
 import {selectActiveTool} from 'store/viewer/selectors';
 
 import {MarkupLabels} from './MarkupLabels';

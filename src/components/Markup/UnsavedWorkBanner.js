@@ -8,9 +8,7 @@ import {
   writeRetryRequested,
 } from 'store/pendingWrites/slice';
 
-import styles from './styles';
-
-export function UnsavedWorkBanner() {
+export function UnsavedWorkBanner({isEdgeToEdge}) {
   const dispatch = useDispatch();
   const hasWriteFailed = useSelector(selectHasWriteFailed);
 
@@ -19,9 +17,9 @@ export function UnsavedWorkBanner() {
       <Banner
         actionLabel={strings.common.tryAgain}
         icon={TriangleAlert}
+        isEdgeToEdge={isEdgeToEdge}
         message={strings.markup.unsaved}
         onAction={() => dispatch(writeRetryRequested())}
-        style={styles.banner}
         tone="error"
       />
     )

@@ -19,5 +19,4 @@ export default StyleSheet.create({
   marginLabel: {position: 'absolute', top: 0, left: 0},
   exhibitMarkers: {gap: 4},
   pageMarker: createCircle(18, colors.navy),
-  banner: {borderRadius: 0},
 });

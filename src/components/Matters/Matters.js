@@ -10,6 +10,7 @@ import {SignInNeededBanner} from 'components/Account/SignInNeededBanner';
 import {ReadyDownloadBanners} from 'components/Download/ReadyDownloadBanners';
 import {HomeLayout} from 'components/HomeLayout/HomeLayout';
 import {LicenceBanner} from 'components/Licence/LicenceBanner';
+import {UnsavedWorkBanner} from 'components/Markup/UnsavedWorkBanner';
 import {useReturnOnLink} from 'hooks/useReturnOnLink';
 import strings from 'localization/strings';
 import {Routes} from 'navigation/routes';
@@ -89,6 +90,7 @@ export function Matters() {
       actions={<HeaderActions />}
       subtitle={matters.length > 0 && strings.matters.summary(matters.length)}
       title={strings.matter.matters}>
+      <UnsavedWorkBanner />
       <SignInNeededBanner />
       <LicenceBanner />
       <ReadyDownloadBanners />

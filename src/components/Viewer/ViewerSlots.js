@@ -43,7 +43,7 @@ export function ViewerBars() {
     <>
       <PresenterBar />
       <RecognitionBar />
-      <UnsavedWorkBanner />
+      <UnsavedWorkBanner isEdgeToEdge />
       <EarlierMarkupsBanner />
     </>
   );

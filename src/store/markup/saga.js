@@ -27,7 +27,7 @@ import {
   writeQueued,
 } from 'store/pendingWrites/slice';
 import {teamChangesReceived} from 'store/sync/actions';
-import {toastShown} from 'store/toast/slice';
+import {selectToast, toastCleared, toastShown} from 'store/toast/slice';
 import {selectLocation} from 'store/viewer/selectors';
 import {pageOpened} from 'store/viewer/slice';
 import {selectUserId} from 'store/workspace/slice';
@@ -81,9 +81,17 @@ function* commitEdit(location, {added, removed}, history) {
   }));
   yield put(writeQueued({markups: [...added, ...tombstones]}));
   yield put(historyChanged({location, history}));
+  // A toast's Undo reverses the page's last step, which is no longer the one that it names.
+  if (undoRequested.match((yield select(selectToast))?.button?.action)) {
+    yield put(toastCleared());
+  }
 }
 
-function* editMarkups({payload: {exhibitId, page, added = [], removed = []}}) {
+function* editMarkups({exhibitId, page, added = [], removed = []}) {
+  // A gesture can end after its matter has closed or another has opened.
+  if (!(yield select(selectExhibitById, exhibitId))) {
+    return;
+  }
   const {crypto} = yield getContext('services');
   const matterId = yield select(selectMatterId);
   const authorId = yield select(selectUserId);
@@ -101,7 +109,7 @@ function* editMarkups({payload: {exhibitId, page, added = [], removed = []}}) {
     })),
     removed: removed.filter(markup => markup.authorId === authorId),
   };
-  if (matterId && edit.added.length + edit.removed.length > 0) {
+  if (edit.added.length + edit.removed.length > 0) {
     const history = recordEdit(yield select(selectHistory, location), edit);
     yield call(commitEdit, location, edit, history);
   }
@@ -113,7 +121,7 @@ function* showUndoToast(message, location) {
 }
 
 function* deleteMarkups({payload: {markups, ...location}}) {
-  yield put(markupsEdited({...location, removed: markups}));
+  yield call(editMarkups, {...location, removed: markups});
   yield call(showUndoToast, strings.markup.deleted(markups.length), location);
 }
 
@@ -123,7 +131,7 @@ function* keepEarlierMarkups({payload: {markups, ...location}}) {
     ...content,
     documentSha256,
   }));
-  yield put(markupsEdited({...location, added, removed: markups}));
+  yield call(editMarkups, {...location, added, removed: markups});
   yield call(
     showUndoToast,
     strings.markup.earlier.kept(markups.length, location.page),
@@ -162,7 +170,7 @@ export function* markupSaga() {
     [matterOpened, matterRefreshed, teamChangesReceived, isMarkupCommit],
     withFailureToast(loadSummary, loadFailed),
   );
-  yield takeEvery(markupsEdited, editMarkups);
+  yield takeEvery(markupsEdited, ({payload}) => editMarkups(payload));
   yield takeEvery(markupsDeleteRequested, deleteMarkups);
   yield takeEvery(earlierMarkupsKept, keepEarlierMarkups);
   yield takeEvery(undoRequested, stepHistory, 'undo');

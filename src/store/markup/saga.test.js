@@ -7,12 +7,14 @@ import {
 } from 'store/matter/slice';
 import {
   selectHasWriteFailed,
+  selectPendingWrites,
   writeRetryRequested,
 } from 'store/pendingWrites/slice';
 import {
   holdStarted,
   openPageShown,
   presentationStarted,
+  revealRequested,
 } from 'store/presentation/slice';
 import {teamChangesReceived} from 'store/sync/actions';
 import {selectToast} from 'store/toast/slice';
@@ -29,20 +31,17 @@ import {
   openDemoMatter,
   waitForMatter,
 } from '../../../dev/testing/openDemoMatter';
-import {
-  selectCurrentMarkups,
-  selectEarlierPages,
-  selectVisibleMarkups,
-} from './selectors';
+import {selectCurrentMarkups, selectEarlierPages} from './selectors';
 import {
   colleaguesHiddenChanged,
   earlierMarkupsKept,
   markupsDeleteRequested,
+  markupsEdited,
   redoRequested,
   undoRequested,
   visibilityOverridden,
 } from './slice';
-import {selectNextVisibility} from './visibility';
+import {selectNextVisibility, selectVisibleMarkups} from './visibility';
 
 const RED = '#D41F2C';
 const BLUE = '#1D5FD1';
@@ -57,6 +56,13 @@ const deleteMarkups = markups =>
   app.dispatch(
     markupsDeleteRequested({...app.select(selectLocation), markups}),
   );
+
+function startPresenting(mode = 'display') {
+  app.dispatch(
+    displayChanged({name: 'HDMI', width: 1920, height: 1080, scale: 1}),
+  );
+  app.dispatch(presentationStarted(mode));
+}
 
 async function restartAt(label, page) {
   await waitForWrites(app);
@@ -107,6 +113,18 @@ describe('saving', () => {
     expect(listColours()).toEqual([]);
   });
 
+  test('a stroke on an exhibit of another matter is not written to the open one', () => {
+    app.dispatch(
+      markupsEdited({
+        exhibitId: crypto.randomUUID(),
+        page: 1,
+        added: [{kind: 'ink'}],
+      }),
+    );
+
+    expect(app.select(selectPendingWrites).markups).toEqual({});
+  });
+
   test('a read-only matter refuses a stroke', async () => {
     const contents = app.store.getState().matter;
     app.dispatch(
@@ -149,6 +167,12 @@ describe('a failed write', () => {
 
     expect(await listSavedRows(app, 'Markup')).toHaveLength(1);
     expect(app.select(selectHasWriteFailed)).toBe(false);
+  });
+
+  test('is saved when the app goes to the background', async () => {
+    app.services.appState.setState('background');
+
+    expect(await listSavedRows(app, 'Markup')).toHaveLength(1);
   });
 
   test('is saved with the next stroke', async () => {
@@ -215,6 +239,22 @@ describe('history', () => {
     expect(listColours()).toEqual([BLUE]);
   });
 
+  test('the toast of Clear page undoes it', () => {
+    deleteMarkups([addStroke(app)]);
+
+    app.dispatch(app.select(selectToast).button.action);
+
+    expect(listColours()).toEqual([RED]);
+  });
+
+  test('a new stroke dismisses the toast whose Undo would now delete it', () => {
+    deleteMarkups([addStroke(app)]);
+
+    addStroke(app, {colour: BLUE});
+
+    expect(app.select(selectToast)).toBeNull();
+  });
+
   test('undo never changes another page', () => {
     addStroke(app);
     app.openPage('C-41', 4);
@@ -261,16 +301,18 @@ describe('a colleague’s marking', () => {
 
     expect(app.select(selectVisibleMarkups)).toEqual([ownMarkup]);
   });
+
+  test('is not hidden on the tablet while it is revealed to the tribunal', () => {
+    app.dispatch(colleaguesHiddenChanged(true));
+    startPresenting();
+
+    app.dispatch(revealRequested('colleagues'));
+
+    expect(app.select(selectVisibleMarkups)).toHaveLength(2);
+  });
 });
 
 describe('the next stroke', () => {
-  function startPresenting(mode = 'display') {
-    app.dispatch(
-      displayChanged({name: 'HDMI', width: 1920, height: 1080, scale: 1}),
-    );
-    app.dispatch(presentationStarted(mode));
-  }
-
   test.each([
     ['display', 'tribunal'],
     ['rehearsal', 'team'],
@@ -288,14 +330,31 @@ describe('the next stroke', () => {
     expect(app.select(selectNextVisibility)).toBe('tribunal');
   });
 
-  test('ignores the toggle once the live state has changed', () => {
+  test('stays team-only after a hold', () => {
     startPresenting();
     app.dispatch(visibilityOverridden('team'));
 
     app.dispatch(holdStarted());
     app.dispatch(openPageShown());
 
+    expect(app.select(selectNextVisibility)).toBe('team');
+  });
+
+  test('ignores a team-only toggle from before presenting', () => {
+    app.dispatch(visibilityOverridden('team'));
+
+    startPresenting();
+
     expect(app.select(selectNextVisibility)).toBe('tribunal');
+  });
+
+  test('ignores a tribunal toggle once the page is no longer live', () => {
+    startPresenting();
+    app.dispatch(visibilityOverridden('tribunal'));
+
+    app.dispatch(holdStarted());
+
+    expect(app.select(selectNextVisibility)).toBe('team');
   });
 });
 

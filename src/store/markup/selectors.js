@@ -45,12 +45,6 @@ export const selectOwnMarkups = createSelector(
   (markups, userId) => markups.filter(markup => markup.authorId === userId),
 );
 
-/** The markings that the Viewer draws. */
-export const selectVisibleMarkups = state =>
-  selectAreColleaguesHidden(state)
-    ? selectOwnMarkups(state)
-    : selectCurrentMarkups(state);
-
 /**
  * The open exhibit's pages that were marked on a replaced document.
  * @returns {{version: object, page: number, markups: object[]}[]}

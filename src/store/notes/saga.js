@@ -3,7 +3,7 @@ import {call, put, select, takeEvery, takeLatest} from 'redux-saga/effects';
 import {listNotes} from 'database/noteRepository';
 import {getNoteId} from 'domain/markup/content';
 import {callRepository} from 'store/effects';
-import {selectMatterId} from 'store/matter/selectors';
+import {selectExhibitById, selectMatterId} from 'store/matter/selectors';
 import {matterOpened} from 'store/matter/slice';
 import {
   applyChanges,
@@ -38,6 +38,10 @@ function* loadNotes() {
 }
 
 function* editNote({payload: {exhibitId, body}}) {
+  // A keyboard can report a change after the note's matter has closed or another has opened.
+  if (!(yield select(selectExhibitById, exhibitId))) {
+    return;
+  }
   const matterId = yield select(selectMatterId);
   const authorId = yield select(selectUserId);
   const id = getNoteId(exhibitId, authorId);

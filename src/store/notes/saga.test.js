@@ -1,8 +1,17 @@
+import {matterClosed} from 'store/matter/slice';
 import {teamChangesReceived} from 'store/sync/actions';
-import {selectHasWriteFailed} from 'store/pendingWrites/slice';
+import {
+  selectHasWriteFailed,
+  selectPendingWrites,
+} from 'store/pendingWrites/slice';
 import {listSavedRows, waitForWrites} from '../../../dev/testing/markups';
 import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
-import {noteChanged, selectNotes, selectNotesStatus} from './slice';
+import {
+  noteChanged,
+  notesLoaded,
+  selectNotes,
+  selectNotesStatus,
+} from './slice';
 
 let app;
 
@@ -62,4 +71,19 @@ test('a reload after a sync keeps text that could not be saved', async () => {
   await app.waitForState(state => selectNotes(state) !== previousNotes);
 
   expect(listBodies()).toEqual(['Unsaved']);
+});
+
+test('a change after the matter has closed queues no record without a matter', () => {
+  const exhibitId = app.getExhibit('C-41').id;
+  app.dispatch(matterClosed());
+
+  app.dispatch(noteChanged({exhibitId, body: 'Late'}));
+
+  expect(app.select(selectPendingWrites).notes).toEqual({});
+});
+
+test('a note on an exhibit that the tablet lacks is not listed', () => {
+  app.dispatch(notesLoaded([{exhibitId: crypto.randomUUID(), body: 'Early'}]));
+
+  expect(listBodies()).toEqual([]);
 });

@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import {createEditAction} from 'store/editGuard';
+import {selectExhibitsById} from 'store/matter/selectors';
 import {applyChanges, writeQueued} from 'store/pendingWrites/slice';
 
 /** Replaces the user's note on an exhibit. Payload: `{exhibitId, body}`. */
@@ -44,10 +45,14 @@ export const selectNote = (state, exhibitId, authorId) =>
     note => note.exhibitId === exhibitId && note.authorId === authorId,
   );
 
-/** The notes that have text. */
+/** The notes that have text. A colleague's note can arrive before its exhibit, and is omitted until then. */
 export const selectNotes = createSelector(
   state => state.notes.notes,
-  notes => notes.filter(note => note.body.trim() !== ''),
+  selectExhibitsById,
+  (notes, exhibitsById) =>
+    notes.filter(
+      note => note.body.trim() !== '' && exhibitsById.has(note.exhibitId),
+    ),
 );
 
 export default slice.reducer;

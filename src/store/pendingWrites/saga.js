@@ -4,6 +4,7 @@ import {buildStopNoteWrite} from 'database/hearingListRepository';
 import {buildMarkupWrite} from 'database/markupRepository';
 import {buildNoteWrite} from 'database/noteRepository';
 import strings from 'localization/strings';
+import {appStateChanged} from 'store/device/slice';
 import {showFailure} from 'store/effects';
 import {localChangeSaved} from 'store/sync/actions';
 
@@ -38,6 +39,14 @@ function* writePendingRecords(action) {
   yield put(localChangeSaved());
 }
 
+/** The system can end a background app, and a user who returns may have freed storage. */
+function* retryFailedWrite(action) {
+  if (yield select(selectHasWriteFailed)) {
+    yield call(writePendingRecords, action);
+  }
+}
+
 export function* pendingWritesSaga() {
+  yield takeEvery(appStateChanged, retryFailedWrite);
   yield takeEvery([writeQueued, writeRetryRequested], writePendingRecords);
 }
