@@ -1,3 +1,4 @@
+import {ErrorCode} from '../src/services/errorCodes';
 import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {getPointIn, interpolatePoints} from './support/input';
@@ -16,6 +17,7 @@ import {
   getPageBox,
   openBundle,
   openPage,
+  submitGoTo,
   waitForPage,
   waitForThumbnails,
 } from './support/viewer';
@@ -238,6 +240,60 @@ test.describe('in an editable matter', () => {
     ).toHaveCount(3);
     await expect(displayPage.locator('img')).toHaveCount(1);
   });
+
+  test('a page that cannot be drawn blanks the display, and the bar says so', async ({
+    app,
+    page,
+  }) => {
+    const displayPage = await presentPage(app, 'C-41', 3);
+    await app.callService('fileSystem', 'setWriteError', ErrorCode.DISK_FULL);
+
+    await submitGoTo(page, 'C-44, 2');
+
+    await expect(getPresenterStatus(page)).toHaveText(
+      'The tribunal sees a blank screen',
+    );
+    await pollPixelFraction(displayPage, isBlack).toBe(1);
+  });
+
+  test('a resized display is filled again, and the outline follows', async ({
+    app,
+    page,
+  }) => {
+    const displayPage = await presentPage(app, 'C-41', 3);
+    await app.touch.pinch(await getCanvasCenter(page), 80, 320);
+
+    await displayPage.setViewportSize({width: 1400, height: 1050});
+
+    await expect
+      .poll(async () => {
+        const {width, height} = await page
+          .getByTestId('display-outline')
+          .boundingBox();
+        return width / height;
+      })
+      .toBeCloseTo(4 / 3, 1);
+    await pollPixelFraction(displayPage, isBlack).toBeLessThan(0.05);
+  });
+
+  for (const toolName of ['Pen', 'Laser pointer']) {
+    test(`Hold takes the ${toolName} off the display in the middle of a gesture`, async ({
+      app,
+      page,
+    }) => {
+      const displayPage = await presentPage(app, 'C-41', 3);
+      const [start, ...points] = getLineFrom(await getCanvasCenter(page));
+      await pressButton(page, toolName);
+      await app.pen.down(start);
+      await app.pen.move(...points);
+      await pollPixelFraction(displayPage, isRed).toBeGreaterThan(0);
+
+      await page.keyboard.press('h');
+      await app.pen.move(start);
+
+      await pollPixelFraction(displayPage, isRed).toBe(0);
+    });
+  }
 
   test('a dialog stops the clicker', async ({app, page}) => {
     await presentPage(app, 'C-41', 3);

@@ -33,6 +33,21 @@ test('presenting', async ({app, page, capture}) => {
   await capture('shown-today');
 });
 
+test('presenting with large text', async ({app, page, capture}) => {
+  await app.setDeviceOptions({fontScale: 1.3});
+  await app.openSample();
+  const displayPage = await app.connectDisplay();
+  await pressButton(page, 'Hearing list');
+  await pressButton(page, 'Present from here');
+  await pressButton(page, 'Next stop');
+  await waitForDisplayedPage(app, displayPage, 'C-41', 3);
+  await pressButton(page, 'Clock');
+  await pressButton(page, 'Start Respondent');
+  await capture('clock-large-text');
+  await pressButton(page, 'Close');
+  await capture('presenting-large-text');
+});
+
 test('rehearsal', async ({app, page, capture}) => {
   await app.openSample();
   await pressButton(page, 'Hearing list');

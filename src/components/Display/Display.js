@@ -53,7 +53,7 @@ export function Display({frame, onShown, onCleared, ...pageProps}) {
           frame={pageFrame}
           isVisible={getFrameKey(pageFrame) === visibleKey}
           key={getFrameKey(pageFrame)}
-          onReady={() => setVisibleFrame(pageFrame)}
+          onReady={setVisibleFrame}
           {...pageProps}
         />
       ))}

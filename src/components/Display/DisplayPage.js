@@ -1,4 +1,10 @@
-import {useDeferredValue, useEffect, useEffectEvent, useMemo} from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+} from 'react';
 import {View} from 'react-native';
 import {
   Easing,
@@ -58,7 +64,7 @@ function SizedPage({
       <PageImage
         layout={layout}
         onError={onError}
-        onReady={onReady}
+        onReady={() => onReady(frame)}
         pageCache={pageCache}
         pixelRatio={scale}
         priority={RenderPriority.DISPLAY}
@@ -85,8 +91,11 @@ function SizedPage({
   );
 }
 
-/** One page with its markings. It is mounted invisible, and reports when its images are decoded. */
-export function DisplayPage(pageProps) {
+/**
+ * One page with its markings. It is mounted invisible, and calls `onReady(frame)` when its images are
+ * decoded. It is memoised, so that the outgoing page's render does not delay the next one.
+ */
+export const DisplayPage = memo(function DisplayedPage(pageProps) {
   const {frame, isVisible, pageCache} = pageProps;
   const {pageSize, error} = usePageSize(pageCache, frame.source);
   const reportError = useEffectEvent(pageProps.onError);
@@ -106,4 +115,4 @@ export function DisplayPage(pageProps) {
       {pageSize && <SizedPage pageSize={pageSize} {...pageProps} />}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Display} from 'components/Display/Display';
 import {useDisplayChannel} from 'components/Display/DisplayChannel';
@@ -27,6 +27,10 @@ export function DisplayOutput() {
   const channel = useDisplayChannel();
   const display = useSelector(selectDisplay);
   useDisplayPrefetch(display);
+  const handleError = useCallback(
+    () => dispatch(displayRenderFailed()),
+    [dispatch],
+  );
 
   useStoreListener(selectOutput, output =>
     externalDisplay.render(
@@ -36,7 +40,7 @@ export function DisplayOutput() {
           display={output.display}
           frame={output.frame}
           onCleared={() => dispatch(displayCleared())}
-          onError={() => dispatch(displayRenderFailed())}
+          onError={handleError}
           onShown={({exhibitId, page}) =>
             dispatch(pageShown({exhibitId, page}))
           }
