@@ -2,7 +2,7 @@ import {ScrollView, View} from 'react-native';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {colors} from 'theme/colors';
-import styles from './styles';
+import styles, {CHIP_GAP} from './styles';
 
 /**
  * A scrolling row of chips of which one is selected.
@@ -21,6 +21,7 @@ export function ChipGroup({label, options, value, onChange}) {
           return (
             <Touchable
               aria-checked={isSelected}
+              hitSlop={CHIP_GAP / 2}
               key={String(option.value)}
               onPress={() => onChange(option.value)}
               role="radio"
