@@ -1,5 +1,5 @@
 import {findPageLinks} from '../src/domain/citation/pageLinks.js';
-import {groupBy} from './groupBy.js';
+import {groupBy} from '../src/domain/groupBy.js';
 import {formatCount, formatPages} from './report.js';
 import {createFileFinder} from './source/matchExhibits.js';
 

@@ -1,12 +1,8 @@
 import {EDITABLE_MATTER} from '../dev/sample/matters.mjs';
 import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-import {chooseMatterAction} from './support/matters';
-import {
-  downloadMatter,
-  getMatterCard,
-  publishInMemory,
-} from './support/sharing';
+import {chooseMatterAction, getMatterCard} from './support/matters';
+import {downloadMatter, publishInMemory} from './support/sharing';
 
 const {title} = EDITABLE_MATTER;
 

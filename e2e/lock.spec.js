@@ -3,10 +3,10 @@ import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {
   getLockToggle,
-  getMatterCard,
   importLockedMatter,
   spendTimeInBackground,
 } from './support/lock';
+import {getMatterCard} from './support/matters';
 import {
   addStops,
   isBlack,

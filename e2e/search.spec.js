@@ -1,3 +1,4 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {presentPage} from './support/presenting';
 import {
@@ -122,12 +123,12 @@ test('recognised text that is cleared in Settings is not searched until it is re
   });
   await expect(scanResult).toBeVisible();
 
-  await page.getByRole('button', {name: 'Matters', exact: true}).click();
+  await pressButton(page, 'Matters');
   await page.getByRole('button', {name: 'Settings'}).click();
   await page.getByRole('button', {name: 'Clear recognised text'}).click();
   await page.getByRole('dialog').getByRole('button', {name: 'Clear'}).click();
   await page.getByRole('button', {name: 'Read scans again'}).waitFor();
-  await page.getByRole('button', {name: 'Matters', exact: true}).click();
+  await pressButton(page, 'Matters');
   await page
     .getByRole('button', {name: /Skarvik Bank/})
     .first()

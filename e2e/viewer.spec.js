@@ -1,3 +1,4 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {getPointIn, interpolatePoints} from './support/input';
 import {
@@ -113,7 +114,7 @@ test('a swipe turns the page in either direction', async ({app, page}) => {
 });
 
 test('a thumbnail opens its page', async ({page}) => {
-  await page.getByRole('button', {name: 'Page 5', exact: true}).click();
+  await pressButton(page, 'Page 5');
 
   await waitForPage(page, 'C-41, page 5');
 });

@@ -1,5 +1,5 @@
+import {groupBy} from '../../src/domain/groupBy.js';
 import {BUNDLE_LIMITS} from '../../src/domain/manifest.js';
-import {groupBy} from '../groupBy.js';
 import {formatPages, formatPaths} from '../report.js';
 
 function describeFailure(failure) {

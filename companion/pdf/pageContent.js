@@ -1,5 +1,6 @@
 // Reads the text, words and links of a pdf.js page. It imports neither pdf.js nor a Node
 // module, so it runs in Node and in a browser.
+import {clamp} from '../../src/domain/clamp.js';
 import {getBoundingRect} from '../../src/domain/pageText.js';
 
 // A word's box extends this far above and below the baseline, in units of the font size.
@@ -14,18 +15,14 @@ const MAX_GAP_WITHIN_WORD = 0.15;
 const MAX_BASELINE_SHIFT = 0.6;
 const MIN_SUPERSCRIPT_SHIFT = 0.2;
 
-function clampFraction(value) {
-  return Math.min(1, Math.max(0, value));
-}
-
 /** Converts PDF user-space `points` to their bounding rect in fractions of the displayed page. */
 function convertToPageRect(points, viewport) {
   return getBoundingRect(
     points.map(point => {
       const [x, y] = viewport.convertToViewportPoint(...point);
       return {
-        x: clampFraction(x / viewport.width),
-        y: clampFraction(y / viewport.height),
+        x: clamp(x / viewport.width, 0, 1),
+        y: clamp(y / viewport.height, 0, 1),
         width: 0,
         height: 0,
       };

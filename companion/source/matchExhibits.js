@@ -1,9 +1,9 @@
 import {parseExhibitFileName} from '../../src/domain/fileName.js';
-import {groupBy} from '../groupBy.js';
+import {groupBy} from '../../src/domain/groupBy.js';
 import {formatList, formatPaths} from '../report.js';
 
 /** Returns a path without the differences of case, slashes, spacing and extension. */
-export function getPathKey(filePath) {
+function getPathKey(filePath) {
   return filePath
     .normalize('NFC')
     .toLowerCase()

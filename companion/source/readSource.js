@@ -1,12 +1,12 @@
 import path from 'node:path';
 import {parseBriefFileName} from '../../src/domain/fileName.js';
+import {groupBy} from '../../src/domain/groupBy.js';
 import {
   compareLabels,
   formatLabel,
   parseLabel,
 } from '../../src/domain/label.js';
 import {BUNDLE_LIMITS} from '../../src/domain/manifest.js';
-import {groupBy} from '../groupBy.js';
 import {findIndexFile} from '../index/findIndex.js';
 import {readIndex} from '../index/readIndex.js';
 import {formatRanges} from '../report.js';

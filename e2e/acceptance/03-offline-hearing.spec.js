@@ -1,11 +1,11 @@
 import {EDITABLE_MATTER} from '../../dev/sample/matters.mjs';
 import {expect, test} from '../support/fixtures';
 import {drawLine, getMarkupShapes, selectTool} from '../support/markup';
+import {getMatterCard} from '../support/matters';
 import {presentPage} from '../support/presenting';
 import {getSearchResults, searchFor} from '../support/search';
 import {
   downloadMatter,
-  getMatterCard,
   openMatter,
   publishInMemory,
   startSharing,

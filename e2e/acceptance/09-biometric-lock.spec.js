@@ -1,5 +1,6 @@
 import {expect, test} from '../support/fixtures';
-import {getMatterCard, importLockedMatter} from '../support/lock';
+import {importLockedMatter} from '../support/lock';
+import {getMatterCard} from '../support/matters';
 import {getGoToField} from '../support/viewer';
 
 test('Acceptance 9: three failed prompts return to Matters', async ({

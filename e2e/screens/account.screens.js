@@ -2,11 +2,11 @@ import {TEST_CODE} from '../../dev/fakes/backend/testCredentials';
 import {DAY_MS} from '../../src/domain/licence';
 import {
   getLockToggle,
-  getMatterCard,
   importLockedMatter,
   importMatter,
   spendTimeInBackground,
 } from '../support/lock';
+import {getMatterCard} from '../support/matters';
 import {expect, test} from '../support/scenes';
 import {requestCode} from '../support/signIn';
 

@@ -1,3 +1,4 @@
+import {pressButton} from '../support/buttons';
 import {
   convertToWindow,
   drawLine,
@@ -85,14 +86,14 @@ test('markup with colleagues', async ({app, page, capture}) => {
   await pressHeaderAction(page, 'Note');
   await capture('markup-note-with-colleague');
 
-  await page.getByRole('button', {name: 'Close', exact: true}).click();
+  await pressButton(page, 'Close');
   await presentPage(app, 'C-12', 4);
   await capture('markup-presenting');
 });
 
 test('markup in the Notes tab', async ({app, page, capture}) => {
   await openSampleAt(app, 'C-41', 3);
-  await page.getByRole('button', {name: 'Notes', exact: true}).click();
+  await pressButton(page, 'Notes');
   await capture('notes-list');
 
   await page.getByRole('textbox', {name: 'Filter notes'}).fill('zzz');
@@ -101,7 +102,7 @@ test('markup in the Notes tab', async ({app, page, capture}) => {
 
 test('markup before any work', async ({app, page, capture, demoBundles}) => {
   await openBundle(app, demoBundles.editable);
-  await page.getByRole('button', {name: 'Notes', exact: true}).click();
+  await pressButton(page, 'Notes');
   await capture('notes-empty');
 
   await page.getByRole('button', {name: 'Write a note'}).click();

@@ -1,3 +1,4 @@
+import {pressButton} from '../support/buttons';
 import {expect, test} from '../support/scenes';
 import {
   failRecognition,
@@ -56,7 +57,7 @@ test('search with unreadable pages and large text', async ({
 test('clearing recognised text', async ({app, page, capture, demoBundles}) => {
   await openBundle(app, demoBundles.editable);
   await app.callService('battery', 'setLevel', 1);
-  await page.getByRole('button', {name: 'Matters', exact: true}).click();
+  await pressButton(page, 'Matters');
   await page.getByRole('button', {name: 'Settings'}).click();
   await page
     .getByRole('button', {name: 'Clear recognised text'})

@@ -1,11 +1,10 @@
 import {EDITABLE_MATTER, ENCRYPTED_MATTER} from '../../dev/sample/matters.mjs';
 import {pressButton} from '../support/buttons';
 import {drawLine, selectTool} from '../support/markup';
-import {chooseMatterAction} from '../support/matters';
+import {chooseMatterAction, getMatterCard} from '../support/matters';
 import {expect, test} from '../support/scenes';
 import {
   downloadMatter,
-  getMatterCard,
   openMatter,
   publishInMemory,
   startSharing,

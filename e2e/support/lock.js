@@ -5,9 +5,6 @@ import {pickBundle} from './matters';
 export const getLockToggle = page =>
   page.getByRole('switch', {name: `Lock ${EDITABLE_MATTER.title}`});
 
-export const getMatterCard = page =>
-  page.getByRole('button').filter({hasText: EDITABLE_MATTER.title});
-
 /** Signs in and imports the bundle at `bundlePath`, staying on Matters. */
 export async function importMatter(app, bundlePath) {
   await app.signIn();

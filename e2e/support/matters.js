@@ -1,4 +1,8 @@
 import {PDFDocument} from '@cantoo/pdf-lib';
+import {EDITABLE_MATTER} from '../../dev/sample/matters.mjs';
+
+export const getMatterCard = (page, {title} = EDITABLE_MATTER) =>
+  page.getByRole('button', {name: new RegExp(`${title}.*exhibits`)});
 
 /** Opens the plain bundle at `bundlePath` with the app and dismisses the result. */
 export async function importBundle(app, bundlePath) {

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {pressButton} from './buttons';
 
 // tesseract.js loads its model and reads each scan of a demo matter within this time.
 export const OCR_TIMEOUT = 90_000;
@@ -13,7 +14,7 @@ export const getHitBoxes = page =>
   page.getByTestId('search-hits').locator('rect');
 
 export async function openSearch(page) {
-  await page.getByRole('button', {name: 'Search', exact: true}).click();
+  await pressButton(page, 'Search');
   await getSearchField(page).waitFor();
 }
 

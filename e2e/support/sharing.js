@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 import {TEST_EMAIL} from '../../dev/fakes/backend/testCredentials';
 import {pressButton} from './buttons';
-import {chooseMatterAction} from './matters';
+import {chooseMatterAction, getMatterCard} from './matters';
 import {getGoToField} from './viewer';
 
 export const COLLEAGUE_EMAILS = [
@@ -55,9 +55,6 @@ export async function startSharing(page, {title}) {
   await chooseMatterAction(page, title, 'Share with the team');
   await pressButton(page, 'Start sharing');
 }
-
-export const getMatterCard = (page, {title}) =>
-  page.getByRole('button', {name: new RegExp(`${title}.*exhibits`)});
 
 export async function openMatter(page, matter) {
   await getMatterCard(page, matter).click();

@@ -1,3 +1,5 @@
+import {compareText} from './label.js';
+
 /** The `year` of the exhibits that have no date. */
 export const UNDATED = 'undated';
 
@@ -6,7 +8,7 @@ function compareDates(first, second) {
   if (!first.date || !second.date) {
     return Number(!first.date) - Number(!second.date);
   }
-  return Number(first.date > second.date) - Number(first.date < second.date);
+  return compareText(first.date, second.date);
 }
 
 /**

@@ -1,10 +1,11 @@
 import {addDays} from 'date-fns/addDays';
 import {startOfDay} from 'date-fns/startOfDay';
+import {groupBy} from './groupBy.js';
 
 /** @typedef {{id: string, partyId: string, startedAt: number, endedAt: number|null}} ClockRun */
 
 /** A run never ends before it starts, even if the system clock was set back. */
-export function getRunEnd(run, now) {
+function getRunEnd(run, now) {
   return Math.max(run.startedAt, run.endedAt ?? now);
 }
 
@@ -41,11 +42,10 @@ function splitAtMidnight(run, now) {
  * @returns {{dayStart: number, parts: ClockRun[]}[]}
  */
 export function groupRunsByDay(runs, now) {
-  const partsByDay = new Map();
-  for (const part of runs.flatMap(run => splitAtMidnight(run, now))) {
-    const dayStart = startOfDay(part.startedAt).getTime();
-    partsByDay.set(dayStart, [...(partsByDay.get(dayStart) ?? []), part]);
-  }
+  const partsByDay = groupBy(
+    runs.flatMap(run => splitAtMidnight(run, now)),
+    part => startOfDay(part.startedAt).getTime(),
+  );
   return [...partsByDay]
     .map(([dayStart, parts]) => ({dayStart, parts}))
     .sort((first, second) => first.dayStart - second.dayStart);

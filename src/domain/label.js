@@ -30,7 +30,8 @@ export function formatLabel({prefix, number, suffix = ''}) {
   return `${prefix}-${number}${suffix}`;
 }
 
-function compareText(first, second) {
+/** Orders by code unit, whatever the locale. */
+export function compareText(first, second) {
   return Number(first > second) - Number(first < second);
 }
 

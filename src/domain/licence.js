@@ -1,6 +1,6 @@
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const TRIAL_DAYS = 14;
-export const OFFLINE_GRACE_DAYS = 30;
+const OFFLINE_GRACE_DAYS = 30;
 const WARNING_DAYS = 5;
 
 /**

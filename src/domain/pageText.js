@@ -1,3 +1,5 @@
+import {groupBy} from './groupBy.js';
+
 /** A filing stamp, a Bates number and a running header together stay below this count. */
 const MIN_READABLE_CHARACTER_COUNT = 200;
 const MIN_READABLE_CHARACTER_RATIO = 0.4;
@@ -54,12 +56,10 @@ export function getBoundingRect(rects) {
  * not including, `end`. `offsets` is the result of `joinWords(words)`.
  */
 export function getRangeRects(words, offsets, {start, end}) {
-  const wordsByLine = new Map();
-  words.forEach((word, index) => {
-    if (offsets[index] < end && offsets[index] + word.text.length > start) {
-      const lineWords = wordsByLine.get(word.lineIndex) ?? [];
-      wordsByLine.set(word.lineIndex, [...lineWords, word]);
-    }
-  });
+  const rangeWords = words.filter(
+    (word, index) =>
+      offsets[index] < end && offsets[index] + word.text.length > start,
+  );
+  const wordsByLine = groupBy(rangeWords, word => word.lineIndex);
   return [...wordsByLine.values()].map(getBoundingRect);
 }

@@ -8,16 +8,13 @@
  *   position in the view of the rotated page's top-left corner.
  */
 
+import {clamp} from './clamp.js';
+
 export const MAX_ZOOM = 8;
 export const WHOLE_PAGE = Object.freeze({x: 0, y: 0, width: 1, height: 1});
 
 const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 const FIT_TOLERANCE = 1.01;
-
-function clamp(value, minimum, maximum) {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /**
  * Describes one page in one view. `rotation` is clockwise degrees. The page is fitted to `frame`,

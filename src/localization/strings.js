@@ -7,19 +7,19 @@ import clock from './en/clock';
 import common from './en/common';
 import download from './en/download';
 import hearingList from './en/hearingList';
+import lateDocuments from './en/lateDocuments';
 import licence from './en/licence';
 import lock from './en/lock';
 import markup from './en/markup';
-import lateDocuments from './en/lateDocuments';
 import matter from './en/matter';
 import matters from './en/matters';
-import ocr from './en/ocr';
-import search from './en/search';
 import notes from './en/notes';
-import settings from './en/settings';
-import sharing from './en/sharing';
+import ocr from './en/ocr';
 import presenter from './en/presenter';
+import search from './en/search';
+import settings from './en/settings';
 import sharePage from './en/sharePage';
+import sharing from './en/sharing';
 import viewer from './en/viewer';
 
 export default {

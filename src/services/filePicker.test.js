@@ -1,7 +1,7 @@
 import {readFile, writeFile} from 'node:fs/promises';
 import {pick} from '@react-native-documents/picker';
-import {createTemporaryDirectory} from '../../dev/testing/cleanup';
 import {createDiskDriver} from '../../dev/fakes/node/diskDriver';
+import {createTemporaryDirectory} from '../../dev/testing/cleanup';
 import {createFilePicker} from './filePicker';
 import {getFileUri} from './fileUri';
 

@@ -1,10 +1,6 @@
+import {createRandom} from '../random.mjs';
 import {TEXT_COLOUR} from './PageLayout.mjs';
-import {
-  createCircle,
-  createPolyline,
-  createRandom,
-  createRectangle,
-} from './shapes.mjs';
+import {createCircle, createPolyline, createRectangle} from './shapes.mjs';
 
 const OUTLINE = {stroke: TEXT_COLOUR, lineWidth: 1.2};
 const DETAIL = {stroke: TEXT_COLOUR, lineWidth: 0.6};

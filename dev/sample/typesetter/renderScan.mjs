@@ -1,7 +1,7 @@
 import {createRequire} from 'node:module';
 import {createCanvas, GlobalFonts, Path2D} from '@napi-rs/canvas';
+import {createRandom} from '../random.mjs';
 import {FONT_FAMILIES} from './fonts.mjs';
-import {createRandom} from './shapes.mjs';
 
 const PIXELS_PER_POINT = 150 / 72;
 const JPEG_QUALITY = 50;

@@ -1,15 +1,4 @@
-/** Returns a generator of numbers in [0, 1) that depends only on `seedText`. */
-export function createRandom(seedText) {
-  const modulus = 2147483647;
-  let state = [...seedText].reduce(
-    (hash, character) => (hash * 131 + character.codePointAt(0)) % modulus,
-    7,
-  );
-  return () => {
-    state = (state * 48271) % modulus;
-    return state / modulus;
-  };
-}
+import {createRandom} from '../random.mjs';
 
 /** Returns the SVG path data that joins `points`, each `[x, y]`. */
 export function createPolyline(points) {

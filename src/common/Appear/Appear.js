@@ -6,8 +6,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {MOTION_DURATION_MS} from 'theme/metrics';
 
-/** Fades and slides in from (`offsetX`, `offsetY`) on mount. `withTiming` honours Reduce Motion. */
-export function Appear({offsetX = 0, offsetY = 0, style, ...viewProps}) {
+/** Fades and slides in from `offsetY` on mount. `withTiming` honours Reduce Motion. */
+export function Appear({offsetY = 0, style, ...viewProps}) {
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -16,10 +16,7 @@ export function Appear({offsetX = 0, offsetY = 0, style, ...viewProps}) {
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.value,
-    transform: [
-      {translateX: offsetX * (1 - progress.value)},
-      {translateY: offsetY * (1 - progress.value)},
-    ],
+    transform: [{translateY: offsetY * (1 - progress.value)}],
   }));
 
   return <Animated.View style={[style, animatedStyle]} {...viewProps} />;

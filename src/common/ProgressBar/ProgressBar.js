@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {clamp} from 'domain/clamp';
 import {colors} from 'theme/colors';
 import styles from './styles';
 
@@ -8,7 +9,7 @@ export function ProgressBar({
   color = colors.accent,
   trackColor = colors.divider,
 }) {
-  const percentage = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percentage = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

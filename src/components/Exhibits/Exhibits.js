@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Files from 'lucide-react-native/icons/files';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import {useEffect, useMemo, useRef, useState} from 'react';
@@ -8,6 +7,7 @@ import {EmptyState} from 'common/EmptyState/EmptyState';
 import {FilterField} from 'common/FilterField/FilterField';
 import {AddDocumentsButton} from 'components/AddDocuments/AddDocumentsButton';
 import {Panel} from 'components/Panel/Panel';
+import {PanelList} from 'components/Panel/PanelList';
 import {
   filterExhibits,
   matchesPartyFilter,
@@ -23,7 +23,6 @@ import styles from './styles';
 
 const renderRow = ({item}) => <ExhibitRow exhibit={item} />;
 const getRowKey = exhibit => exhibit.id;
-const NO_POSITION_TRACKING = {disabled: true};
 const OVERSCAN_HEIGHT = 200;
 const MAX_RECYCLED_ROWS = 12;
 
@@ -46,13 +45,11 @@ function ExhibitList({exhibits}) {
   }, [exhibits, openId, isLoaded]);
 
   return (
-    <FlashList
+    <PanelList
       contentContainerStyle={styles.list}
       data={exhibits}
       drawDistance={OVERSCAN_HEIGHT}
-      keyboardShouldPersistTaps="handled"
       keyExtractor={getRowKey}
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
       maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
       onLoad={() => setIsLoaded(true)}
       ref={listRef}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {useMemo, useState} from 'react';
@@ -10,6 +9,7 @@ import {EmptyState} from 'common/EmptyState/EmptyState';
 import {FilterField} from 'common/FilterField/FilterField';
 import {LoadingState} from 'common/LoadingState/LoadingState';
 import {Panel} from 'components/Panel/Panel';
+import {PanelList} from 'components/Panel/PanelList';
 import {listWorkItems} from 'domain/markup/workList';
 import {useWindowLayout} from 'hooks/useWindowLayout';
 import {formatNumber} from 'localization/format';
@@ -28,7 +28,6 @@ import styles from './styles';
 import {WorkRow} from './WorkRow';
 
 const NO_FILTERS = {query: '', filter: 'all'};
-const NO_POSITION_TRACKING = {disabled: true};
 
 const renderRow = ({item}) => <WorkRow item={item} />;
 const getRowKey = item => item.key;
@@ -89,13 +88,11 @@ function WorkList({items, hasWork, onClearFilters}) {
     );
   }
   return (
-    <FlashList
+    <PanelList
       contentContainerStyle={styles.list}
       data={items}
       getItemType={getRowType}
-      keyboardShouldPersistTaps="handled"
       keyExtractor={getRowKey}
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
       renderItem={renderRow}
     />
   );

@@ -2,22 +2,13 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {ConfirmDialog} from 'common/Dialog/ConfirmDialog';
 import {ExhibitRow} from 'components/Exhibits/ExhibitRow';
+import {groupBy} from 'domain/groupBy';
 import {NavigationCause} from 'domain/navigationCause';
 import strings from 'localization/strings';
 import {selectExhibitsById} from 'store/matter/selectors';
 import {selectFailedOcrPages} from 'store/ocr/slice';
 import {pageRequested} from 'store/viewer/slice';
 import styles from './styles';
-
-/** Returns `[exhibitId, pages]` for each exhibit, in the order of `failedPages`. */
-function groupPagesByExhibit(failedPages) {
-  const pagesByExhibitId = new Map();
-  for (const {exhibitId, page} of failedPages) {
-    const pages = pagesByExhibitId.get(exhibitId) ?? [];
-    pagesByExhibitId.set(exhibitId, [...pages, page]);
-  }
-  return [...pagesByExhibitId];
-}
 
 export function FailedPagesDialog({onClose, onRetry}) {
   const dispatch = useDispatch();
@@ -37,14 +28,14 @@ export function FailedPagesDialog({onClose, onRetry}) {
       onConfirm={onRetry}
       title={strings.ocr.failedCount(failedPages.length)}>
       <View style={styles.failedPages}>
-        {groupPagesByExhibit(failedPages)
+        {[...groupBy(failedPages, ({exhibitId}) => exhibitId)]
           .filter(([exhibitId]) => exhibitsById.has(exhibitId))
-          .map(([exhibitId, pages]) => (
+          .map(([exhibitId, rows]) => (
             <ExhibitRow
-              detail={strings.ocr.pages(pages)}
+              detail={strings.ocr.pages(rows.map(({page}) => page))}
               exhibit={exhibitsById.get(exhibitId)}
               key={exhibitId}
-              onPress={() => openPage(exhibitId, pages[0])}
+              onPress={() => openPage(exhibitId, rows[0].page)}
             />
           ))}
       </View>

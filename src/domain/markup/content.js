@@ -64,8 +64,3 @@ export function getNoteId(exhibitId, authorId) {
 export function getPageKey({exhibitId, documentSha256, page}) {
   return `${exhibitId}:${documentSha256}:${page}`;
 }
-
-/** Clamps `value` to the page and rounds it to the stored precision. */
-export function roundFraction(value) {
-  return Math.round(Math.min(Math.max(value, 0), 1) * 1e5) / 1e5;
-}

@@ -1,3 +1,4 @@
+import {roundFraction} from '../pageFraction.js';
 import {
   getNoteId,
   markupContentSchema,
@@ -5,7 +6,6 @@ import {
   MAX_NOTE_LENGTH,
   MAX_STROKE_POINT_COUNT,
   noteContentSchema,
-  roundFraction,
 } from './content.js';
 
 const MAX_PAYLOAD_BYTES = 256 * 1024;

@@ -1,3 +1,4 @@
+import {clamp} from '../clamp.js';
 import {getBoundingRect} from '../pageText.js';
 
 /** Converts a stored `[x, y]` in page fractions to `{x, y}` in PDF points. */
@@ -40,7 +41,7 @@ export function getSegmentDistance(point, from, to) {
   const projection =
     ((point.x - from.x) * deltaX + (point.y - from.y) * deltaY) /
     (deltaX ** 2 + deltaY ** 2 || 1);
-  const ratio = Math.min(Math.max(projection, 0), 1);
+  const ratio = clamp(projection, 0, 1);
   return Math.hypot(
     point.x - from.x - deltaX * ratio,
     point.y - from.y - deltaY * ratio,

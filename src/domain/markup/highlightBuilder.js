@@ -1,5 +1,6 @@
+import {roundRect} from '../pageFraction.js';
 import {getBoundingRect, getRangeRects, joinWords} from '../pageText.js';
-import {MAX_HIGHLIGHT_RECT_COUNT, roundFraction} from './content.js';
+import {MAX_HIGHLIGHT_RECT_COUNT} from './content.js';
 import {
   getRectDistance,
   getRectOffset,
@@ -59,12 +60,6 @@ function findNearestWord(lines, point) {
   };
 }
 
-function roundRect(rect) {
-  return Object.fromEntries(
-    Object.entries(rect).map(([name, value]) => [name, roundFraction(value)]),
-  );
-}
-
 /** Selects `words` from the first one that the pointer touches to the one nearest to it. */
 function createTextSelection(words, pageSize) {
   const lines = groupLines(words, pageSize);
@@ -97,7 +92,11 @@ function createTextSelection(words, pageSize) {
       const start = offsets[Math.min(anchorIndex, focusIndex)];
       const end = offsets[Math.max(anchorIndex, focusIndex)] + 1;
       const rects = getRangeRects(words, offsets, {start, end});
-      return {rects: rects.slice(0, MAX_HIGHLIGHT_RECT_COUNT).map(roundRect)};
+      return {
+        rects: rects
+          .slice(0, MAX_HIGHLIGHT_RECT_COUNT)
+          .map(rect => roundRect(rect)),
+      };
     },
   };
 }

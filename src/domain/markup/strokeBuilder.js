@@ -1,4 +1,5 @@
-import {MAX_STROKE_POINT_COUNT, roundFraction} from './content.js';
+import {roundFraction} from '../pageFraction.js';
+import {MAX_STROKE_POINT_COUNT} from './content.js';
 import {getSegmentDistance, scalePoint} from './geometry.js';
 import {getMarkupShape} from './shape.js';
 

@@ -1,15 +1,7 @@
 import {filterExhibits, matchesWords} from '../exhibitFilter.js';
+import {groupBy} from '../groupBy.js';
 
-function groupByExhibit(records) {
-  const groups = new Map();
-  records.forEach(record =>
-    groups.set(record.exhibitId, [
-      ...(groups.get(record.exhibitId) ?? []),
-      record,
-    ]),
-  );
-  return groups;
-}
+const groupByExhibit = records => groupBy(records, record => record.exhibitId);
 
 /** Merges the counts of all authors into one item for each page and version. */
 function createPageItems(exhibit, markedPages) {

@@ -19,7 +19,6 @@ export default {
   download: 'Download from server',
   trySample: 'Try the sample matter',
   sampleBadge: 'Sample',
-  openMatter: title => `Open ${title}`,
   matterActions: title => `Actions for ${title}`,
   contents: ({exhibitCount, pageCount, sizeBytes}) =>
     [

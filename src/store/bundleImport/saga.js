@@ -1,3 +1,4 @@
+import {buffers} from 'redux-saga';
 import {
   actionChannel,
   call,
@@ -8,7 +9,6 @@ import {
   take,
   takeLeading,
 } from 'redux-saga/effects';
-import {buffers} from 'redux-saga';
 import sampleSeed from 'assets/sample/seed.json';
 import {listMatters} from 'database/matterRepository';
 import strings from 'localization/strings';
@@ -104,7 +104,7 @@ function* processRequests() {
  * @returns {{outcome: 'imported'|'updated'|'unchanged'|'cancelled'|'failed', matterId?: string,
  *   failure?: {title: string, message: string, isBundleCorrupt: boolean}}}
  */
-export function* requestImport(request) {
+function* requestImport(request) {
   yield put(importRequested(request));
   const {payload} = yield take(
     action =>

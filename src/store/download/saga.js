@@ -1,3 +1,4 @@
+import {buffers} from 'redux-saga';
 import {
   actionChannel,
   call,
@@ -8,7 +9,6 @@ import {
   take,
   takeEvery,
 } from 'redux-saga/effects';
-import {buffers} from 'redux-saga';
 import {ApiError, ApiErrorCode} from 'http/apiError';
 import strings from 'localization/strings';
 import {ErrorCode, ServiceError} from 'services/errorCodes';

@@ -5,6 +5,7 @@ import {
   findPageTexts,
 } from 'database/searchRepository';
 import {matchesPartyFilter} from 'domain/exhibitFilter';
+import {groupBy} from 'domain/groupBy';
 import {containsTerms, createSnippet, getMatchText} from 'domain/search/hits';
 import {parseQuery} from 'domain/search/query';
 
@@ -60,14 +61,11 @@ async function matchPages(database, documents, terms) {
 
 /** Returns the notes that contain `terms`, by exhibit id. */
 async function matchNotes(database, matterId, terms) {
-  const notesByExhibitId = new Map();
-  for (const note of await listNotes(database, matterId)) {
-    if (containsTerms(getMatchText(note.body), terms)) {
-      const notes = notesByExhibitId.get(note.exhibitId) ?? [];
-      notesByExhibitId.set(note.exhibitId, [...notes, note]);
-    }
-  }
-  return notesByExhibitId;
+  const notes = await listNotes(database, matterId);
+  return groupBy(
+    notes.filter(note => containsTerms(getMatchText(note.body), terms)),
+    note => note.exhibitId,
+  );
 }
 
 /** Counts the matches in exhibit order, and returns the `limit` of them that start at `offset`. */

@@ -1,7 +1,7 @@
 import {dirname} from 'node:path';
 import {decodePDFRawStream, PDFDocument, PDFName} from '@cantoo/pdf-lib';
-import {matterClosed} from 'store/matter/slice';
 import {selectCurrentMarkups} from 'store/markup/selectors';
+import {matterClosed} from 'store/matter/slice';
 import {addStroke, openMarkedPage} from '../../../dev/testing/markups';
 import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
 import {waitForRemoval} from '../../../dev/testing/waitForRemoval';

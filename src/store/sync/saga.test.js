@@ -1,7 +1,7 @@
 import {getNoteId} from 'domain/markup/content';
-import {lockChangeRequested} from 'store/lock/slice';
 import {ErrorCode} from 'services/errorCodes';
 import {sampleImportRequested} from 'store/bundleImport/slice';
+import {lockChangeRequested} from 'store/lock/slice';
 import {selectMatterId} from 'store/matter/selectors';
 import {matterClosed, matterOpenRequested} from 'store/matter/slice';
 import {

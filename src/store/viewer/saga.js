@@ -7,6 +7,7 @@ import {
   takeLatest,
 } from 'redux-saga/effects';
 import {findMatterState, saveMatterState} from 'database/matterStateRepository';
+import {clamp} from 'domain/clamp';
 import {NavigationCause} from 'domain/navigationCause';
 import strings from 'localization/strings';
 import {callRepository, showFailure, withFailureToast} from 'store/effects';
@@ -51,7 +52,7 @@ function* openPage({payload: {exhibitId, page, region = null, cause}}) {
     yield put(toastShown({message: strings.viewer.notInBundle}));
     return;
   }
-  const clampedPage = Math.min(Math.max(page, 1), exhibit.pageCount);
+  const clampedPage = clamp(page, 1, exhibit.pageCount);
   const wasClamped = clampedPage !== page;
   yield put(
     pageOpened({

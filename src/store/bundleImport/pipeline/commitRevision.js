@@ -1,9 +1,9 @@
+import {listExhibits} from 'database/exhibitRepository';
+import {findMatter} from 'database/matterRepository';
 import {
   buildMatterStateSave,
   findMatterState,
 } from 'database/matterStateRepository';
-import {listExhibits} from 'database/exhibitRepository';
-import {findMatter} from 'database/matterRepository';
 import {listParties} from 'database/partyRepository';
 import {
   buildBundleLinkWrites,

@@ -1,4 +1,4 @@
-/** Equivalent to `Map.groupBy`, which Node 20 lacks. */
+/** Equivalent to `Map.groupBy`, which Hermes and Node 20 lack. */
 export function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
