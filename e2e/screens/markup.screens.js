@@ -13,7 +13,12 @@ import {
 } from '../support/markup';
 import {presentPage} from '../support/presenting';
 import {expect, test} from '../support/scenes';
-import {getGoToField, openBundle, openPage} from '../support/viewer';
+import {
+  getGoToField,
+  openBundle,
+  openPage,
+  waitForPage,
+} from '../support/viewer';
 
 /** Loops like handwriting, with a pressure that rises and falls. */
 function createLoops(y) {
@@ -102,6 +107,7 @@ test('markup in the Notes tab', async ({app, page, capture}) => {
 
 test('markup before any work', async ({app, page, capture, demoBundles}) => {
   await openBundle(app, demoBundles.editable);
+  await waitForPage(page, 'C-2, page 1');
   await pressButton(page, 'Notes');
   await capture('notes-empty');
 
