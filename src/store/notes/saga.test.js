@@ -1,9 +1,9 @@
 import {matterClosed} from 'store/matter/slice';
-import {teamChangesReceived} from 'store/sync/actions';
 import {
   selectHasWriteFailed,
   selectPendingWrites,
 } from 'store/pendingWrites/slice';
+import {teamChangesReceived} from 'store/sync/actions';
 import {listSavedRows, waitForWrites} from '../../../dev/testing/markups';
 import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
 import {
