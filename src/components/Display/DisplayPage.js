@@ -24,6 +24,18 @@ import styles from './styles';
 
 /** Smooths the presenter's pinches and pans, which look abrupt on a large screen. */
 const FOLLOW_TIMING = {duration: 150, easing: Easing.out(Easing.quad)};
+const FIRST_STEP_FRACTION = 0.2;
+
+function getFirstStep(viewport, target) {
+  'worklet';
+  const interpolate = name =>
+    viewport[name] + (target[name] - viewport[name]) * FIRST_STEP_FRACTION;
+  return {
+    scale: interpolate('scale'),
+    x: interpolate('x'),
+    y: interpolate('y'),
+  };
+}
 
 function SizedPage({
   frame,
@@ -56,7 +68,11 @@ function SizedPage({
         view?.pageKey === pageKey ? getDisplayRegion(layout, view) : region,
       );
     },
-    target => viewport.set(withTiming(target, FOLLOW_TIMING)),
+    target => {
+      // A gesture restarts the timing in every frame, possibly before it has advanced.
+      viewport.set(getFirstStep(viewport.value, target));
+      viewport.set(withTiming(target, FOLLOW_TIMING));
+    },
   );
 
   return (
