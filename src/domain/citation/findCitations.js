@@ -7,6 +7,7 @@ import {
 } from './pageReference.js';
 
 const ALIAS_SEPARATOR_PATTERN = /^\s{0,4}\/\s{0,4}$/;
+const LABEL_INTRODUCTION_PATTERN = /^\s{0,4}[,([]\s{0,4}$/;
 
 /** "C-36 / R-12, p. 5" is one document under both parties' labels, so the page is that of both. */
 function shareAliasPages(text, citations) {
@@ -20,6 +21,15 @@ function shareAliasPages(text, citations) {
       );
     return {...citation, page: (isAlias ? next.page : citation.page) ?? 1};
   });
+}
+
+/** In "Letter, p. 4, C-1, Memo, p. 6, C-2", each page precedes its label, so page 6 is C-2's. */
+function findOwnDescribedPage(textAfter, pageBefore) {
+  const reference = findDescribedPage(textAfter);
+  const precedesNextLabel =
+    reference &&
+    LABEL_INTRODUCTION_PATTERN.test(textAfter.slice(reference.endOffset));
+  return precedesNextLabel && pageBefore !== null ? null : reference;
 }
 
 /**
@@ -54,12 +64,13 @@ export function findCitations(text, {prefixes, labels}) {
       ),
     );
     const adjacent = findAdjacentPage(textAfter);
-    const reference = adjacent ?? findDescribedPage(textAfter);
+    const pageBefore = findPageBefore(textBefore);
+    const reference = adjacent ?? findOwnDescribedPage(textAfter, pageBefore);
     consumedIndex = endIndex + (reference?.endOffset ?? 0);
     if (isCitation) {
       citations.push({
         label,
-        page: reference?.page ?? findPageBefore(textBefore),
+        page: reference?.page ?? pageBefore,
         startIndex,
         endIndex: adjacent ? consumedIndex : endIndex,
       });

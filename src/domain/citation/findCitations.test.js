@@ -68,6 +68,7 @@ test.each([
 test.each([
   ['R-7 at 3 and C-41 at 5.', [3, 5]],
   ['Exhibit C-41, Letter at 3.', [3]],
+  ['Letter, p. 4, Exhibit C-41, Memo, p. 6, Exhibit R-7.', [4, 6]],
   ['Exhibit C-41, in particular pp. 3-4.', [3]],
 ])('reads the pages of "%s"', (text, expectedPages) => {
   expect(findTargets(text).map(({page}) => page)).toEqual(expectedPages);

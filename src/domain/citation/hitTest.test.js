@@ -17,7 +17,10 @@ const link = createLink([0.2, 0.5]);
 test('a link of 10 points has a target 44 points high', () => {
   const offsets = [-0.023, -0.021, 0.021, 0.023];
   expect(offsets.map(offset => tap([link], 0.25, 0.505 + offset))).toEqual([
-    null, link, link, null,
+    null,
+    link,
+    link,
+    null,
   ]);
 });
 
