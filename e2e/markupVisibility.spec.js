@@ -84,6 +84,40 @@ test.describe('while presenting', () => {
     expect(await getPixelFraction(displayPage, isRed)).toBe(0);
   });
 
+  test('the reveal button is disabled when it replaces "Show this page"', async ({
+    app,
+    page,
+  }) => {
+    await pressButton(page, 'Hold');
+    await drawLine(app);
+    const revealState = await page.evaluateHandle(() => {
+      const state = {};
+      new window.MutationObserver(() => {
+        const button = document.querySelector(
+          '[aria-label="1 marking hidden"]',
+        );
+        state.wasDisabledAtFirst ??= button?.hasAttribute('aria-disabled');
+      }).observe(document.body, {childList: true, subtree: true});
+      return state;
+    });
+
+    await pressButton(page, 'Show this page');
+
+    await expect
+      .poll(() => revealState.jsonValue())
+      .toEqual({wasDisabledAtFirst: true});
+  });
+
+  test('one tap reveals a marking made in preparation', async ({app, page}) => {
+    await pressButton(page, 'Hold');
+    await drawLine(app);
+    await pressButton(page, 'Show this page');
+
+    await pressButton(page, '1 marking hidden');
+
+    await expect(getMarkupShapes(displayPage)).toHaveCount(1);
+  });
+
   test('Hold during a stroke takes it off the display and keeps its visibility', async ({
     app,
   }) => {

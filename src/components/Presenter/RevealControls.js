@@ -1,6 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
+import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {MenuButton} from 'common/Menu/MenuButton';
 import strings from 'localization/strings';
@@ -11,6 +12,21 @@ import {
 import {markupsHidden, revealRequested} from 'store/presentation/slice';
 import {BarButton} from './BarButton';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+/** These controls appear where "Show this page" was, so its double tap must not reach them. */
+function useIsDoubleTapPossible() {
+  const [isPossible, setIsPossible] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsPossible(false),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  return isPossible;
+}
+
 /** One tap reveals the presenter's own hidden markings. Colleagues' markings take a separate choice. */
 export function RevealControls() {
   const dispatch = useDispatch();
@@ -18,6 +34,7 @@ export function RevealControls() {
   const hasRevealed = useSelector(
     state => selectPresentation(state).revealedKeys.length > 0,
   );
+  const isDoubleTapPossible = useIsDoubleTapPossible();
   const text = strings.presenter;
   return (
     <>
@@ -25,6 +42,7 @@ export function RevealControls() {
         <BarButton
           accessibilityHint={text.revealOwn(own.length)}
           icon={EyeOff}
+          isDisabled={isDoubleTapPossible}
           label={text.hiddenMarkings(own.length)}
           onPress={() => dispatch(revealRequested('own'))}
         />
