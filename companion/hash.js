@@ -1,7 +1,7 @@
-import {createHash} from 'node:crypto';
+import {createHash, hash as computeHash} from 'node:crypto';
 
 export function hashBytes(bytes) {
-  return createHash('sha256').update(bytes).digest('hex');
+  return computeHash('sha256', bytes);
 }
 
 /** Yields `chunks`, and throws `createError()` after the last if their hash is not `sha256`. */

@@ -44,7 +44,9 @@ async function openMatter(matterId = MATTER_ID) {
 
 async function openLockedMatter() {
   const app = await openMatter();
-  app.store.dispatch(lockChangeRequested({matterId: MATTER_ID, isLocked: true}));
+  app.store.dispatch(
+    lockChangeRequested({matterId: MATTER_ID, isLocked: true}),
+  );
   await app.waitForState(selectHasLock);
   return app;
 }
@@ -153,7 +155,8 @@ describe('while signed out', () => {
     const app = await openMatter(OTHER_MATTER_ID);
     app.store.dispatch(signOutRequested());
     await app.waitForState(
-      state => selectIsGuest(state) && selectWorkspace(state).status === 'ready',
+      state =>
+        selectIsGuest(state) && selectWorkspace(state).status === 'ready',
     );
     app.services.links.openUrl(LINK);
     await app.waitForState(selectToast);
