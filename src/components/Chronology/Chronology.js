@@ -60,6 +60,7 @@ export function Chronology() {
   const listRef = useRef(null);
   const documents = useSelector(selectExhibits);
   const [partyFilter, setPartyFilter] = useState(PartyFilter.ALL);
+  const [isJumping, setIsJumping] = useState(false);
   const {rows, headers} = useMemo(
     () =>
       buildChronology(
@@ -75,10 +76,18 @@ export function Chronology() {
     () => headers.map(header => header.rowIndex),
     [headers],
   );
+
+  // The list does not correct its estimated offsets during a jump, so a scroll then lands elsewhere.
+  async function jumpToRow(index) {
+    setIsJumping(true);
+    await listRef.current.scrollToIndex({index});
+    setIsJumping(false);
+  }
+
   const yearItems = headers.map(({year, count, rowIndex}) => ({
     label: formatYear(year),
     description: strings.chronology.exhibitCount(count),
-    onPress: () => listRef.current.scrollToIndex({index: rowIndex}),
+    onPress: () => jumpToRow(rowIndex),
   }));
 
   return (
@@ -101,18 +110,22 @@ export function Chronology() {
       summary={formatNumber(rows.length - headers.length)}
       title={strings.matter.tabs.chronology}>
       {rows.length > 0 ? (
-        <PanelList
-          contentContainerStyle={styles.list}
-          data={rows}
-          getItemType={getRowType}
-          key={partyFilter}
-          keyExtractor={getRowKey}
-          maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
-          ref={listRef}
-          renderItem={renderRow}
-          stickyHeaderIndices={headerIndices}
-          testID="chronology-list"
-        />
+        <View
+          collapsable={false}
+          style={[styles.listFrame, isJumping && styles.untouchable]}>
+          <PanelList
+            contentContainerStyle={styles.list}
+            data={rows}
+            getItemType={getRowType}
+            key={partyFilter}
+            keyExtractor={getRowKey}
+            maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
+            ref={listRef}
+            renderItem={renderRow}
+            stickyHeaderIndices={headerIndices}
+            testID="chronology-list"
+          />
+        </View>
       ) : (
         <EmptyState
           icon={CalendarDays}

@@ -3,6 +3,8 @@ import {colors} from 'theme/colors';
 import {radii} from 'theme/metrics';
 
 export default StyleSheet.create({
+  listFrame: {flex: 1},
+  untouchable: {pointerEvents: 'none'},
   list: {paddingBottom: 12},
   header: {
     paddingHorizontal: 20,
