@@ -7,6 +7,8 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.mjs',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90000,
   expect: {timeout: 15000},
