@@ -14,17 +14,28 @@ import {BarButton} from './BarButton';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-/** These controls appear where "Show this page" was, so its double tap must not reach them. */
-function useIsDoubleTapPossible() {
-  const [isPossible, setIsPossible] = useState(true);
+/** It appears where "Show this page" was, so it is disabled for the rest of a double tap there. */
+function RevealOwnButton({count}) {
+  const dispatch = useDispatch();
+  const [isDisabled, setIsDisabled] = useState(true);
+
   useEffect(() => {
     const timer = setTimeout(
-      () => setIsPossible(false),
+      () => setIsDisabled(false),
       DOUBLE_TAP_INTERVAL_MS,
     );
     return () => clearTimeout(timer);
   }, []);
-  return isPossible;
+
+  return (
+    <BarButton
+      accessibilityHint={strings.presenter.revealOwn(count)}
+      icon={EyeOff}
+      isDisabled={isDisabled}
+      label={strings.presenter.hiddenMarkings(count)}
+      onPress={() => dispatch(revealRequested('own'))}
+    />
+  );
 }
 
 /** One tap reveals the presenter's own hidden markings. Colleagues' markings take a separate choice. */
@@ -34,19 +45,10 @@ export function RevealControls() {
   const hasRevealed = useSelector(
     state => selectPresentation(state).revealedKeys.length > 0,
   );
-  const isDoubleTapPossible = useIsDoubleTapPossible();
   const text = strings.presenter;
   return (
     <>
-      {own.length > 0 && (
-        <BarButton
-          accessibilityHint={text.revealOwn(own.length)}
-          icon={EyeOff}
-          isDisabled={isDoubleTapPossible}
-          label={text.hiddenMarkings(own.length)}
-          onPress={() => dispatch(revealRequested('own'))}
-        />
-      )}
+      {own.length > 0 && <RevealOwnButton count={own.length} />}
       {hasRevealed && (
         <BarButton
           icon={Eye}
