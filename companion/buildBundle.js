@@ -147,7 +147,7 @@ async function readInput(options, report) {
 }
 
 /** Writes each document as soon as it is read, and the manifest last. */
-async function writeRevision(input, options, pool, report) {
+async function writeRevision(input, options, {pool, zipThread}, report) {
   const {previousMatter, hasNewIdentity, passphrase, sources} = input;
   const {directory, outputPath, cacheDirectory, onProgress} = options;
   const cache = new AnalysisCache(cacheDirectory);
@@ -194,6 +194,7 @@ async function writeRevision(input, options, pool, report) {
   const manifest = await writeBundle({
     outputPath,
     passphrase,
+    zipThread,
     documents: generateDocuments(),
     manifest: completeManifest,
   });
@@ -205,12 +206,12 @@ async function writeRevision(input, options, pool, report) {
   return manifest;
 }
 
-/** The work of `createBundle`, on its worker `pool`. */
-export async function buildBundle(options, pool) {
+/** The work of `createBundle`, on the `threads` that it started. */
+export async function buildBundle(options, threads) {
   const report = new Report();
   try {
     const input = await readInput(options, report);
-    report.manifest = await writeRevision(input, options, pool, report);
+    report.manifest = await writeRevision(input, options, threads, report);
     if (input.previousMatter.revision === 0) {
       report.notices.push(
         'This is a new matter. Keep matter.json in the folder: it makes the next bundle an update of this one.',

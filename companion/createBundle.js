@@ -1,6 +1,7 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {createWorkerPool} from './pdf/workerPool.js';
+import {ZipThread} from './zip/zipThread.js';
 
 // The cache holds the documents' text, so it stays beside them.
 const CACHE_DIRECTORY_NAME = '.adduce-cache';
@@ -25,12 +26,13 @@ export async function createBundle(options) {
   const cacheDirectory =
     options.cacheDirectory ??
     path.join(options.directory, CACHE_DIRECTORY_NAME);
-  // The threads load pdf.js while this one loads the rest of the program and reads the index.
+  // The threads load their libraries while this one loads the rest of the program and reads the index.
   const pool = createWorkerPool({isRebuild: existsSync(cacheDirectory)});
+  const zipThread = new ZipThread();
   try {
     const {buildBundle} = await import('./buildBundle.js');
-    return await buildBundle({...options, cacheDirectory}, pool);
+    return await buildBundle({...options, cacheDirectory}, {pool, zipThread});
   } finally {
-    await pool.destroy();
+    await Promise.all([pool.destroy(), zipThread.destroy()]);
   }
 }

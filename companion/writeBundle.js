@@ -1,8 +1,5 @@
-import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import {ReadableStream} from 'node:stream/web';
-import {promisify} from 'node:util';
-import ZipStream from 'zip-stream';
 import {
   BUNDLE_LIMITS,
   getDocumentEntryName,
@@ -14,13 +11,7 @@ import {writeFileAtomically} from './atomicFile.js';
 import {hashBytes} from './hash.js';
 import {InputError} from './report.js';
 
-// A constant timestamp makes the same entries give the same archive.
-const ENTRY_OPTIONS = {
-  store: true,
-  date: new Date(Date.UTC(2000, 0, 1)),
-  mode: 0o644,
-};
-const STREAM_BUFFER_BYTES = 4 * 1024 * 1024;
+const BATCH_BYTES = 512 * 1024;
 
 /**
  * Builds an element of `writeBundle`'s `documents` from a PDF's bytes and its pages' text.
@@ -53,7 +44,7 @@ export function getDocumentEntries({sha256, textSha256, pdf, text}) {
 
 function readEntryContent({content, sha256}) {
   if (typeof content !== 'string') {
-    return Buffer.from(content.buffer, content.byteOffset, content.length);
+    return content;
   }
   const bytes = readFileSync(content);
   if (hashBytes(bytes) !== sha256) {
@@ -77,24 +68,22 @@ function validateEntrySize(name, byteCount) {
   }
 }
 
-/** Appends one whole entry at a time, so each header states its size and checksum. */
-async function appendEntries(zipStream, entries) {
-  const appendEntry = promisify(zipStream.entry.bind(zipStream));
+/** Reads `entries` and yields them in arrays of about `BATCH_BYTES`. */
+async function* readBatches(entries) {
+  let batch = [];
+  let byteCount = 0;
   for await (const entry of entries) {
     const content = readEntryContent(entry);
     validateEntrySize(entry.name, content.length);
-    await appendEntry(content, {...ENTRY_OPTIONS, name: entry.name});
-    if (zipStream.writableNeedDrain) {
-      await once(zipStream, 'drain');
+    batch.push({name: entry.name, content});
+    byteCount += content.length;
+    if (byteCount >= BATCH_BYTES) {
+      yield batch;
+      batch = [];
+      byteCount = 0;
     }
   }
-  zipStream.finalize();
-}
-
-async function* generateZip(entries) {
-  const zipStream = new ZipStream({highWaterMark: STREAM_BUFFER_BYTES});
-  appendEntries(zipStream, entries).catch(error => zipStream.destroy(error));
-  yield* zipStream;
+  yield batch;
 }
 
 async function encryptChunks(chunks, passphrase, scryptWorkFactor) {
@@ -108,14 +97,18 @@ async function encryptChunks(chunks, passphrase, scryptWorkFactor) {
 /**
  * Writes `entries` atomically as a ZIP (ZIP64 where needed), in the age format if there is a
  * `passphrase`. An entry's `content` is bytes, or the path of a file with the hash `sha256`.
+ * @param {import('./zip/zipThread.js').ZipThread} [options.zipThread] Encodes the ZIP. Without it,
+ *   the calling thread loads the ZIP library and does so.
  */
 export async function writeArchive({
   outputPath,
   entries,
   passphrase,
   scryptWorkFactor = 18,
+  zipThread,
 }) {
-  const chunks = generateZip(entries);
+  const encoder = zipThread ?? (await import('./zip/encodeZip.js'));
+  const chunks = encoder.encodeZip(readBatches(entries));
   await writeFileAtomically(
     outputPath,
     passphrase

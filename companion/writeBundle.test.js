@@ -2,6 +2,7 @@ import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {createMatterDirectory} from '../dev/testing/matterDirectory';
 import {getExhibitId} from '../src/domain/label.js';
+import {hashBytes} from './hash.js';
 import {inspectBundle} from './inspectBundle.js';
 import {
   createDocument,
@@ -9,6 +10,7 @@ import {
   writeArchive,
   writeBundle,
 } from './writeBundle.js';
+import {ZipThread} from './zip/zipThread.js';
 
 const MATTER_ID = '3f2b8c1e-5d4a-4b6f-9a7c-1e2d3c4b5a69';
 const DOCUMENT = createDocument(Buffer.alloc(200_000, '%PDF'), [
@@ -100,6 +102,42 @@ test.each([
     expect(readdirSync(path.dirname(outputPath))).toEqual(['matter.adduce']);
   },
 );
+
+describe('with a ZipThread', () => {
+  let zipThread;
+
+  beforeEach(() => {
+    zipThread = new ZipThread();
+  });
+
+  afterEach(() => zipThread.destroy());
+
+  test.each([0, 1, 10])(
+    'writes the same archive of %i entries as without one',
+    async entryCount => {
+      const entries = Array.from({length: entryCount}, (_, index) => ({
+        name: `${index}.pdf`,
+        content: Buffer.alloc(300_000, index),
+      }));
+      await writeArchive({outputPath, entries});
+      const expectedHash = hashBytes(readFileSync(outputPath));
+
+      await writeArchive({outputPath, entries, zipThread});
+
+      expect(hashBytes(readFileSync(outputPath))).toBe(expectedHash);
+    },
+  );
+
+  test('rejects and leaves no file if the worker throws', async () => {
+    const entries = [{name: '', content: pdf}];
+
+    await expect(
+      writeArchive({outputPath, entries, zipThread}),
+    ).rejects.toMatchObject({message: expect.stringContaining('entry name')});
+
+    expect(readdirSync(path.dirname(outputPath))).toEqual([]);
+  });
+});
 
 describe('inspectBundle refuses', () => {
   test('a wrong passphrase', async () => {
