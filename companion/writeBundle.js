@@ -97,8 +97,8 @@ async function encryptChunks(chunks, passphrase, scryptWorkFactor) {
 /**
  * Writes `entries` atomically as a ZIP (ZIP64 where needed), in the age format if there is a
  * `passphrase`. An entry's `content` is bytes, or the path of a file with the hash `sha256`.
- * @param {import('./zip/zipThread.js').ZipThread} [options.zipThread] Encodes the ZIP. Without it,
- *   the calling thread loads the ZIP library and does so.
+ * @param {import('./zip/zipThread.js').ZipThread} [options.zipThread] Encodes the ZIP, and takes
+ *   ownership of the entries' bytes. Without it, the calling thread encodes the ZIP.
  */
 export async function writeArchive({
   outputPath,

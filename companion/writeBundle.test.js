@@ -129,7 +129,7 @@ describe('with a ZipThread', () => {
   );
 
   test('rejects and leaves no file if the worker throws', async () => {
-    const entries = [{name: '', content: pdf}];
+    const entries = [{name: '', content: Buffer.from('%PDF')}];
 
     await expect(
       writeArchive({outputPath, entries, zipThread}),

@@ -1,5 +1,6 @@
 import {on} from 'node:events';
 import {Worker} from 'node:worker_threads';
+import {getTransferList} from './transferList.js';
 
 /** Runs `encodeZip` for one archive in a worker thread, which starts loading at once. */
 export class ZipThread {
@@ -17,11 +18,17 @@ export class ZipThread {
     return value[0];
   }
 
-  /** Reads one batch ahead of the worker, so that both threads work and memory stays bounded. */
+  /**
+   * Reads one batch ahead of the worker, so that both threads work and memory stays bounded.
+   * Each entry's `content` is transferred, so the caller must not use it afterwards.
+   */
   async *encodeZip(batches) {
     let hasPendingChunk = false;
     for await (const batch of batches) {
-      this.worker.postMessage(batch);
+      this.worker.postMessage(
+        batch,
+        getTransferList(batch.map(entry => entry.content)),
+      );
       if (hasPendingChunk) {
         yield await this.receiveChunk();
       }

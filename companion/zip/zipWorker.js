@@ -2,6 +2,7 @@
 import {on} from 'node:events';
 import {parentPort} from 'node:worker_threads';
 import {encodeZip} from './encodeZip.js';
+import {getTransferList} from './transferList.js';
 
 async function* receiveBatches() {
   for await (const [batch] of on(parentPort, 'message')) {
@@ -13,5 +14,5 @@ async function* receiveBatches() {
 }
 
 for await (const chunk of encodeZip(receiveBatches())) {
-  parentPort.postMessage(chunk);
+  parentPort.postMessage(chunk, getTransferList([chunk]));
 }
