@@ -11,7 +11,7 @@ import {writeFileAtomically} from './atomicFile.js';
 import {hashBytes} from './hash.js';
 import {InputError} from './report.js';
 
-const BATCH_BYTES = 512 * 1024;
+const BATCH_BYTES = 2 * 1024 * 1024;
 
 /**
  * Builds an element of `writeBundle`'s `documents` from a PDF's bytes and its pages' text.

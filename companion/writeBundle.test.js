@@ -112,7 +112,7 @@ describe('with a ZipThread', () => {
 
   afterEach(() => zipThread.destroy());
 
-  test.each([0, 1, 10])(
+  test.each([0, 1, 20])(
     'writes the same archive of %i entries as without one',
     async entryCount => {
       const entries = Array.from({length: entryCount}, (_, index) => ({
