@@ -13,12 +13,16 @@ export class Report {
   ocrPageCount = 0;
 }
 
+// These formats avoid `Intl`, whose first use loads locale data and delays every run.
 export function formatCount(count, noun) {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${digits} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatList(items) {
-  return new Intl.ListFormat('en-GB').format(items.map(String));
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
+    : items.join('');
 }
 
 export function formatPaths(files) {
