@@ -13,7 +13,7 @@ import {
   openWithTool,
   selectTool,
 } from './support/markup';
-import {readColours} from './support/pixels';
+import {readColors} from './support/pixels';
 import {getPageBox, waitForPage} from './support/viewer';
 
 const CROSSING_LINE = [
@@ -28,8 +28,8 @@ async function getOnlyMarkup(app) {
 
 /** Returns the height in pixels of the red ink that crosses the window position `point`. */
 async function measureInkHeight(page, {x, y}) {
-  const colours = await readColours(page, {x, y: y - 10, width: 1, height: 20});
-  return colours.reduce((sum, [, green]) => sum + (255 - green) / 224, 0);
+  const colors = await readColors(page, {x, y: y - 10, width: 1, height: 20});
+  return colors.reduce((sum, [, green]) => sum + (255 - green) / 224, 0);
 }
 
 async function chooseOption(page, role, name) {
@@ -163,7 +163,7 @@ test.describe('the pen', () => {
     ).toBeVisible();
   });
 
-  test('keeps its colour while the highlighter has another', async ({
+  test('keeps its color while the highlighter has another', async ({
     app,
     page,
   }) => {
@@ -261,7 +261,7 @@ test.describe('the highlighter', () => {
     const [corner] = await convertToWindow(page, [first]);
     const clip = {...corner, width: 80, height: 10};
     const getDarkestRed = async () =>
-      Math.min(...(await readColours(page, clip)).map(([red]) => red));
+      Math.min(...(await readColors(page, clip)).map(([red]) => red));
     const darkestRed = await getDarkestRed();
 
     await drawLine(app, [getCenter(first), getCenter(last)]);
@@ -288,22 +288,22 @@ test.describe('the highlighter', () => {
       .flatMap((corner, index) =>
         interpolatePoints(corners[index], corner, 20),
       );
-    const readColour = async ({x, y}) =>
-      (await readColours(page, {x, y, width: 1, height: 1}))[0];
-    const readColourPair = async () => [
-      await readColour(points[4]),
-      await readColour(points[10]),
+    const readColor = async ({x, y}) =>
+      (await readColors(page, {x, y, width: 1, height: 1}))[0];
+    const readColorPair = async () => [
+      await readColor(points[4]),
+      await readColor(points[10]),
     ];
     await app.pen.down(points[0]);
     await app.pen.move(...points.slice(1));
-    const [activeColour, activeCrossingColour] = await readColourPair();
+    const [activeColor, activeCrossingColor] = await readColorPair();
 
     await app.pen.up(points.at(-1));
 
     await expect(getMarkupShapes(page, 'highlight')).toHaveCount(1);
-    expect(activeColour[2]).toBeLessThan(200);
-    expect(activeCrossingColour).toEqual(activeColour);
-    await expect.poll(readColourPair).toEqual([activeColour, activeColour]);
+    expect(activeColor[2]).toBeLessThan(200);
+    expect(activeCrossingColor).toEqual(activeColor);
+    await expect.poll(readColorPair).toEqual([activeColor, activeColor]);
   });
 });
 

@@ -3,7 +3,7 @@ import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {interpolatePoints} from './support/input';
 import {getMarkupShapes, pressHeaderAction, selectTool} from './support/markup';
-import {decodeImage, measureColouredArea} from './support/pixels';
+import {decodeImage, measureColoredArea} from './support/pixels';
 import {getStableScreenshot, presentPage} from './support/presenting';
 import {getPageBox, openBundle} from './support/viewer';
 import {
@@ -46,7 +46,7 @@ const PAGES = [
   },
 ];
 
-/** Each page has one blue word, upright as displayed, so that the word can be found by its colour. */
+/** Each page has one blue word, upright as displayed, so that the word can be found by its color. */
 async function writeWordBundle(outputPath) {
   const document = await PDFDocument.create();
   const font = await document.embedFont(StandardFonts.HelveticaBold);
@@ -85,7 +85,7 @@ const setRegion = (app, payload) =>
 async function underlineWord({page, pen}) {
   await getStableScreenshot(page);
   const {clip, imageBytes} = await captureCanvas(page);
-  const word = measureColouredArea(await decodeImage(imageBytes), BLUE);
+  const word = measureColoredArea(await decodeImage(imageBytes), BLUE);
   const pageWidth = (await getPageBox(page)).width;
   const offsetY = word.spread * 0.7;
   const [from, to] = [-1.7, 1.7].map(factor => ({
@@ -100,7 +100,7 @@ async function underlineWord({page, pen}) {
 async function measureError(imageBytes, expected) {
   const image = await decodeImage(imageBytes);
   const [underline, word] = [RED, BLUE].map(channelIndex =>
-    measureColouredArea(image, channelIndex),
+    measureColoredArea(image, channelIndex),
   );
   const pageWidth = word.spread / expected.spread;
   return Math.hypot(

@@ -69,7 +69,7 @@ test.describe('preview', () => {
     ).toBe('text');
   });
 
-  test('recognises the words of a rendered page', async ({app}) => {
+  test('recognizes the words of a rendered page', async ({app}) => {
     await storeLetter(app);
     await app.callService('pdfReader', 'renderPage', {
       ...IMAGE_SIZE,

@@ -109,7 +109,7 @@ test.describe('with text recognition paused', () => {
   });
 });
 
-test('recognised text that is cleared in Settings is not searched until it is read again', async ({
+test('recognized text that is cleared in Settings is not searched until it is read again', async ({
   app,
   page,
   demoBundles,

@@ -1,5 +1,5 @@
-const HIGHLIGHT_COLOUR = '#FFE14D';
-const INK_COLOUR = '#D41F2C';
+const HIGHLIGHT_COLOR = '#FFE14D';
+const INK_COLOR = '#D41F2C';
 const INK_WIDTH = 0.003;
 const STROKE_POINT_COUNT = 48;
 
@@ -128,11 +128,11 @@ function createMarkups(layout, shape, phrase) {
   const lines = findPhraseLines(layout, phrase);
   if (shape === 'highlight') {
     const rects = lines.map(line => createRect(layout, line));
-    return [{kind: 'highlight', colour: HIGHLIGHT_COLOUR, path: {rects}}];
+    return [{kind: 'highlight', colour: HIGHLIGHT_COLOR, path: {rects}}];
   }
   return lines.map(line => ({
     kind: 'ink',
-    colour: INK_COLOUR,
+    colour: INK_COLOR,
     path: createInkPath(layout, shape, line),
   }));
 }

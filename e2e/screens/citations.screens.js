@@ -21,7 +21,7 @@ test('recognition and Cited in', async ({app, capture, page}) => {
   await openPage(page, 'R-30', 1);
   await recognizeCitations(page);
   await expect(page.getByText(/citations linked/)).toBeVisible();
-  await capture('citations-recognised');
+  await capture('citations-recognized');
 
   await tapCitation(app, 'C-41');
   await waitForPage(page, 'C-41, page 3');
@@ -41,7 +41,7 @@ test('recognition and Cited in', async ({app, capture, page}) => {
   await expect(
     page.getByRole('progressbar', {name: /^Recognising/}),
   ).not.toHaveAttribute('aria-valuenow', '0');
-  await capture('citations-recognising-large-text');
+  await capture('citations-recognizing-large-text');
 });
 
 test('Cited in beside a stop', async ({app, capture, page}) => {

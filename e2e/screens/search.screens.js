@@ -54,7 +54,7 @@ test('search with unreadable pages and large text', async ({
   await capture('search-failed-page-list');
 });
 
-test('clearing recognised text', async ({app, page, capture, demoBundles}) => {
+test('clearing recognized text', async ({app, page, capture, demoBundles}) => {
   await openBundle(app, demoBundles.editable);
   await app.callService('battery', 'setLevel', 1);
   await pressButton(page, 'Matters');
@@ -62,11 +62,11 @@ test('clearing recognised text', async ({app, page, capture, demoBundles}) => {
   await page
     .getByRole('button', {name: 'Clear recognised text'})
     .click({timeout: OCR_TIMEOUT});
-  await capture('settings-clear-recognised-text');
+  await capture('settings-clear-recognized-text');
 
   await page.getByRole('dialog').getByRole('button', {name: 'Clear'}).click();
   await page
     .getByRole('button', {name: 'Read scans again'})
     .scrollIntoViewIfNeeded();
-  await capture('settings-recognised-text-cleared');
+  await capture('settings-recognized-text-cleared');
 });

@@ -9,7 +9,7 @@ export async function decodeImage(imageBytes) {
 }
 
 /** Returns `[red, green, blue]` of each pixel in the rectangle `clip` of `page`. */
-export async function readColours(page, clip) {
+export async function readColors(page, clip) {
   const {data} = await decodeImage(await page.screenshot({clip}));
   return Array.from({length: data.length / 4}, (_, index) => [
     ...data.subarray(index * 4, index * 4 + 3),
@@ -23,7 +23,7 @@ const MIN_CHANNEL_EXCESS = 40;
  * Returns the centroid, to a fraction of a pixel, of what is red (`channelIndex` 0) or blue (2) in
  * `image`, and its horizontal standard deviation as `spread`.
  */
-export function measureColouredArea({width, data}, channelIndex) {
+export function measureColoredArea({width, data}, channelIndex) {
   const sums = {weight: 0, x: 0, y: 0, squaredX: 0};
   for (let index = 0; index < data.length / 4; index += 1) {
     const offset = index * 4;

@@ -39,7 +39,7 @@ export async function listCitingPages(database, exhibitId) {
   }));
 }
 
-/** Replaces a page's recognised links. None is kept if a revision has replaced the document of `source`. */
+/** Replaces a page's recognized links. None is kept if a revision has replaced the document of `source`. */
 export function saveRecognizedLinks(database, source, page, links) {
   const {id, matterId, documentSha256} = source;
   const deletion =

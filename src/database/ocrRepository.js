@@ -5,7 +5,7 @@ import {getIndexColumn, INDEX_MERGE_IF_CHANGED} from './pageTextRepository';
  * @typedef {{matterId, exhibitId, documentSha256, page, filePath, startCount}} OcrTask
  */
 
-// A task's row may be cleared, replaced or deleted while its page is being recognised.
+// A task's row may be cleared, replaced or deleted while its page is being recognized.
 const IS_PENDING_TASK =
   "exhibitId = ? AND state = 'pending' AND page = ? AND documentSha256 = ?";
 const getTaskParams = task => [task.exhibitId, task.page, task.documentSha256];
@@ -37,7 +37,7 @@ function buildTaskUpdate(task, assignments, params = []) {
   ];
 }
 
-/** Returns the stored word boxes of a recognised page, or null. */
+/** Returns the stored word boxes of a recognized page, or null. */
 export async function findRecognizedWords(database, exhibit, page) {
   const [row] = await database.query(
     `SELECT wordsJson FROM OcrPage
@@ -134,7 +134,7 @@ export function saveOcrResult(database, task, words) {
   ]);
 }
 
-/** Restores the matter's embedded text. Its scans are not recognised again until they are requeued. */
+/** Restores the matter's embedded text. Its scans are not recognized again until they are requeued. */
 export function clearRecognizedText(database, matterId) {
   return database.executeBatch([
     [

@@ -147,7 +147,7 @@ test.each([null, 'text', [[]], {}])(
   },
 );
 
-test('recognises a newer format whatever its shape', () => {
+test('recognizes a newer format whatever its shape', () => {
   expectError(
     () => parseManifest({formatVersion: 2}),
     'NEWER_FORMAT',

@@ -27,7 +27,7 @@ test('takes the fields that the user has not edited', () => {
   ]);
 });
 
-test('recognises a renamed party by its prefix', () => {
+test('recognizes a renamed party by its prefix', () => {
   const {parties} = runMerge({manifestParties: [{...CLAIMANT, name: 'Aster'}]});
 
   expect(parties).toEqual([{...STORED_CLAIMANT, name: 'Aster'}]);

@@ -1,7 +1,7 @@
 /** Each tool's choices. A width is a fraction of the page width, from fine to broad. */
 export const markupStyles = Object.freeze({
   pen: {
-    colours: {
+    colors: {
       red: '#D41F2C',
       blue: '#1D5FD1',
       green: '#1C7443',
@@ -11,7 +11,7 @@ export const markupStyles = Object.freeze({
     widths: {fine: 0.0018, medium: 0.003, broad: 0.006},
   },
   highlighter: {
-    colours: {
+    colors: {
       yellow: '#FFE14D',
       green: '#8FE388',
       blue: '#8CCBFF',

@@ -1,6 +1,6 @@
 import {FONT_FAMILIES, measureText} from './fonts.mjs';
 
-export const TEXT_COLOUR = '#16181b';
+export const TEXT_COLOR = '#16181b';
 const MARGIN = 54;
 const LINE_SPACING = 1.56;
 const BODY_SIZES = {serif: 12.8, sans: 11.4};
@@ -75,7 +75,7 @@ export class PageLayout {
       size = this.bodySize,
       family = this.family,
       variant = 'regular',
-      colour = TEXT_COLOUR,
+      color = TEXT_COLOR,
       align = 'left',
       lineHeight = size * LINE_SPACING,
       isNumbered = false,
@@ -103,7 +103,7 @@ export class PageLayout {
           x: wordX,
           baseline,
           size,
-          colour,
+          color,
         });
         wordX += word.width + gap + stretch;
       }

@@ -1,8 +1,8 @@
 import {FIGURES} from './figures.mjs';
-import {TEXT_COLOUR} from './PageLayout.mjs';
+import {TEXT_COLOR} from './PageLayout.mjs';
 import {createRectangle, createSignature} from './shapes.mjs';
 
-const MUTED_COLOUR = '#555b62';
+const MUTED_COLOR = '#555b62';
 const PARAGRAPH_NUMBER_PATTERN = /^(?:\d+\.\d*|\([a-z]\)) /;
 const AMOUNT_PATTERN = /^\*?\d{1,3}(?:,\d{3})+\*?$/;
 const CELL_PADDING = 7;
@@ -11,18 +11,18 @@ function splitItems(text) {
   return text.split('|').map(item => item.trim());
 }
 
-function drawLetterhead(page, _, {name, address, colour, emblem}) {
+function drawLetterhead(page, _, {name, address, color, emblem}) {
   const x = page.left + 46;
   const style = {x, family: 'sans'};
-  page.drawPath(`M${page.left} 46${emblem}`, {fill: colour});
-  page.drawText(name, {...style, y: 45, size: 17, variant: 'bold', colour});
-  page.drawText(address, {...style, y: 69, size: 8.5, colour: MUTED_COLOUR});
-  page.drawRule(94, colour, 1.4);
+  page.drawPath(`M${page.left} 46${emblem}`, {fill: color});
+  page.drawText(name, {...style, y: 45, size: 17, variant: 'bold', color});
+  page.drawText(address, {...style, y: 69, size: 8.5, color: MUTED_COLOR});
+  page.drawRule(94, color, 1.4);
   page.cursor = 124;
 }
 
 export function drawRunningHeader(page, title, pageText) {
-  const style = {y: 44, size: 10.5, colour: MUTED_COLOUR};
+  const style = {y: 44, size: 10.5, color: MUTED_COLOR};
   page.drawText(title, style);
   page.drawText(pageText, {...style, align: 'right'});
   page.cursor = 78;
@@ -74,7 +74,7 @@ function drawTable(page, text) {
   const alignments = widths.map((_, columnIndex) =>
     rows.some(row => AMOUNT_PATTERN.test(row[columnIndex])) ? 'right' : 'left',
   );
-  page.drawRule(page.cursor, TEXT_COLOUR, 1);
+  page.drawRule(page.cursor, TEXT_COLOR, 1);
   rows.forEach((row, rowIndex) => {
     let x = page.left;
     const cellBottoms = row.map((cell, columnIndex) => {
@@ -91,7 +91,7 @@ function drawTable(page, text) {
       return bottom;
     });
     page.cursor = Math.max(...cellBottoms) + CELL_PADDING;
-    page.drawRule(page.cursor, rowIndex === 0 ? TEXT_COLOUR : '#b9bec4');
+    page.drawRule(page.cursor, rowIndex === 0 ? TEXT_COLOR : '#b9bec4');
   });
   page.cursor += 16;
 }
@@ -113,9 +113,9 @@ function drawSignatures(page, text) {
 
 function drawStamp(page, text) {
   const [x, y, width] = [page.right - 140, page.cursor, 140];
-  const colour = '#8c2f55';
+  const color = '#8c2f55';
   page.drawPath(createRectangle(x, y, width, 42), {
-    stroke: colour,
+    stroke: color,
     lineWidth: 1.4,
   });
   splitItems(text).forEach((line, index) =>
@@ -127,7 +127,7 @@ function drawStamp(page, text) {
       family: 'sans',
       variant: 'bold',
       align: 'centre',
-      colour,
+      color,
     }),
   );
 }

@@ -1,9 +1,9 @@
 import {createRandom} from '../random.mjs';
-import {TEXT_COLOUR} from './PageLayout.mjs';
+import {TEXT_COLOR} from './PageLayout.mjs';
 import {createCircle, createPolyline, createRectangle} from './shapes.mjs';
 
-const OUTLINE = {stroke: TEXT_COLOUR, lineWidth: 1.2};
-const DETAIL = {stroke: TEXT_COLOUR, lineWidth: 0.6};
+const OUTLINE = {stroke: TEXT_COLOR, lineWidth: 1.2};
+const DETAIL = {stroke: TEXT_COLOR, lineWidth: 0.6};
 const GUIDE = {stroke: '#7b838c', lineWidth: 0.4};
 
 function drawRepeated(count, drawItem) {
@@ -14,7 +14,7 @@ function drawRepeated(count, drawItem) {
 
 function drawCallout(page, text, [targetX, targetY], [x, y]) {
   page.drawPath(`M${targetX} ${targetY}L${x} ${y}h8`, GUIDE);
-  page.drawPath(createCircle(targetX, targetY, 1.6), {fill: TEXT_COLOUR});
+  page.drawPath(createCircle(targetX, targetY, 1.6), {fill: TEXT_COLOR});
   page.drawText(text, {x: x + 12, y: y - 7, size: 10});
 }
 

@@ -15,7 +15,7 @@ import {renderScan} from './renderScan.mjs';
 
 const CROP_OFFSET = {x: 40, y: 60};
 
-function parseColour(hex) {
+function parseColor(hex) {
   return hex && colorString(hex).rgb;
 }
 
@@ -42,7 +42,7 @@ function drawWord(page, word, font, pageHeight) {
   page.node.setFontDictionary(PDFName.of(word.font), font.ref);
   page.pushOperators(
     beginText(),
-    setFillingColor(parseColour(word.colour)),
+    setFillingColor(parseColor(word.color)),
     setFontAndSize(word.font, word.size),
     moveText(
       Number(word.x.toFixed(2)),
@@ -57,8 +57,8 @@ function drawPath(page, {path, fill, stroke, lineWidth}, pageHeight) {
   page.drawSvgPath(path, {
     x: 0,
     y: pageHeight,
-    color: parseColour(fill),
-    borderColor: parseColour(stroke),
+    color: parseColor(fill),
+    borderColor: parseColor(stroke),
     borderWidth: stroke ? lineWidth : 0,
   });
 }

@@ -6,7 +6,7 @@ import {FONT_FAMILIES} from './fonts.mjs';
 const PIXELS_PER_POINT = 150 / 72;
 const JPEG_QUALITY = 50;
 const SPECK_COUNT = 70;
-const INK_COLOUR = '#202020';
+const INK_COLOR = '#202020';
 
 const require = createRequire(import.meta.url);
 for (const [variant, fileSuffix] of [
@@ -63,8 +63,8 @@ export function renderScan(layout) {
   context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
   drawPaper(context, layout, random);
   context.rotate((random() - 0.5) * 0.012);
-  context.fillStyle = INK_COLOUR;
-  context.strokeStyle = INK_COLOUR;
+  context.fillStyle = INK_COLOR;
+  context.strokeStyle = INK_COLOR;
   layout.operations.forEach(operation => drawOperation(context, operation));
   return canvas.encode('jpeg', JPEG_QUALITY);
 }

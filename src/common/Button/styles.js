@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors} from 'theme/colors';
 import {radii, sizes} from 'theme/metrics';
 
-/** The colour of a button's label and icon, by variant. */
+/** The color of a button's label and icon, by variant. */
 export const contentColors = {
   accent: colors.white,
   navy: colors.white,

@@ -5,7 +5,7 @@ import {selectParties} from 'store/matter/selectors';
 
 const TONE_BY_PARTY_INDEX = ['info', 'success'];
 
-/** An exhibit's label in its party's colour, or "Brief". */
+/** An exhibit's label in its party's color, or "Brief". */
 export function ExhibitBadge({exhibit, style}) {
   const partyIndex = useSelector(state =>
     selectParties(state).findIndex(party =>

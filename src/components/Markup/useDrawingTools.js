@@ -44,12 +44,12 @@ export function useDrawingTools(stroke, pageKey) {
   function startStroke(point, tool, createBuilder) {
     const kind = tool === 'pen' ? 'ink' : 'highlight';
     const settings = selectToolSettings(store.getState())[tool];
-    const colour = markupStyles[tool].colours[settings.colour];
+    const color = markupStyles[tool].colors[settings.colour];
     const width = markupStyles[tool].widths[settings.width];
     const visibility = selectNextVisibility(store.getState());
     const {scale} = viewport.get();
     const id = crypto.randomUUID();
-    const style = {id, pageKey, kind, colour};
+    const style = {id, pageKey, kind, color};
 
     function onPreview(preview) {
       stroke.draw(style, preview);
@@ -68,7 +68,7 @@ export function useDrawingTools(stroke, pageKey) {
         documentSha256,
         kind,
         path,
-        colour,
+        colour: color,
         visibility,
       }));
       store.dispatch(markupsEdited({exhibitId: exhibit.id, page, added}));

@@ -6,19 +6,19 @@ import {colors} from 'theme/colors';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const EMPTY_SEGMENT = {d: 'M0 0', lineWidth: 0, colour: colors.transparent};
+const EMPTY_SEGMENT = {d: 'M0 0', lineWidth: 0, color: colors.transparent};
 
 function Segment({segment, pageKey, kind}) {
   // Animated props skip the conversion that `fill` and `stroke` need. `color` needs none.
   const animatedProps = useAnimatedProps(() => {
     const value = segment.value;
-    const {d, lineWidth, colour} =
+    const {d, lineWidth, color} =
       value?.d && value.pageKey === pageKey && value.kind === kind
         ? value
         : EMPTY_SEGMENT;
     return {
       d,
-      color: colour,
+      color,
       fillOpacity: lineWidth ? 0 : 1,
       strokeOpacity: lineWidth ? 1 : 0,
       strokeWidth: lineWidth,

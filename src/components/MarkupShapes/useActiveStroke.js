@@ -4,7 +4,7 @@ import {useSharedValue} from 'react-native-reanimated';
 /**
  * Returns the stroke in progress of one surface, as a plain object that MarkupLayers draws without
  * a render. `head` is the part that no longer changes, and `tail` the last few points. Each holds
- * null or `{pageKey, kind, colour, d, lineWidth}`.
+ * null or `{pageKey, kind, color, d, lineWidth}`.
  */
 export function useActiveStroke() {
   const head = useSharedValue(null);
@@ -26,8 +26,8 @@ export function useActiveStroke() {
       tail,
       clear,
       /** Shows a builder's `preview` of the marking `id`, on the page `pageKey` only. */
-      draw({id, pageKey, kind, colour}, preview) {
-        const style = {pageKey, kind, colour, lineWidth: preview.lineWidth};
+      draw({id, pageKey, kind, color}, preview) {
+        const style = {pageKey, kind, color, lineWidth: preview.lineWidth};
         if (id !== markupId || preview.headData !== headData) {
           head.set({...style, d: preview.headData});
         }

@@ -99,14 +99,14 @@ function HistoryButtons() {
   );
 }
 
-/** A second tap on the active tool opens its options, as the colour button does. */
+/** A second tap on the active tool opens its options, as the color button does. */
 export function MarkupToolbar() {
   const dispatch = useDispatch();
   const anchorRef = useRef(null);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const activeTool = useSelector(selectActiveTool);
   const drawingTool = activeTool === 'highlighter' ? 'highlighter' : 'pen';
-  const colourName = useSelector(
+  const colorName = useSelector(
     state => selectToolSettings(state)[drawingTool].colour,
   );
 
@@ -142,7 +142,7 @@ export function MarkupToolbar() {
         <View style={styles.divider} />
         <IconButton
           aria-expanded={areOptionsOpen}
-          color={markupStyles[drawingTool].colours[colourName]}
+          color={markupStyles[drawingTool].colors[colorName]}
           icon={SwatchIcon}
           label={strings.markup.options}
           onPress={() => setAreOptionsOpen(true)}

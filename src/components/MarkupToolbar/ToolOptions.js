@@ -71,7 +71,7 @@ function ChoiceRow({
 function StyleChoices({tool}) {
   const dispatch = useDispatch();
   const settings = useSelector(state => selectToolSettings(state)[tool]);
-  const {colours, widths} = markupStyles[tool];
+  const {colors: toolColors, widths} = markupStyles[tool];
 
   const changeSetting = changes => {
     dispatch(toolSettingChanged({tool, ...changes}));
@@ -81,10 +81,10 @@ function StyleChoices({tool}) {
   return (
     <>
       <ChoiceRow
-        choiceLabels={strings.markup.colours}
-        choices={colours}
-        choiceStyle={styles.colourChoice}
-        label={strings.markup.colourOf[tool]}
+        choiceLabels={strings.markup.colors}
+        choices={toolColors}
+        choiceStyle={styles.colorChoice}
+        label={strings.markup.colorOf[tool]}
         onSelect={colour => changeSetting({colour})}
         renderSample={backgroundColor => (
           <View style={[styles.swatch, {backgroundColor}]} />
@@ -103,7 +103,7 @@ function StyleChoices({tool}) {
               styles.widthSample,
               {
                 height: width * SAMPLE_PAGE_WIDTH[tool],
-                backgroundColor: colours[settings.colour],
+                backgroundColor: toolColors[settings.colour],
               },
             ]}
           />

@@ -38,7 +38,7 @@ export default StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.transparent,
   },
-  colourChoice: {width: sizes.touchTarget, borderRadius: sizes.touchTarget / 2},
+  colorChoice: {width: sizes.touchTarget, borderRadius: sizes.touchTarget / 2},
   widthChoice: {
     flex: 1,
     borderRadius: radii.control,

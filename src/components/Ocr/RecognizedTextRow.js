@@ -20,7 +20,7 @@ function describeCounts({pending, done, failed, cleared}) {
     : strings.ocr.settingsRead(done, totalCount);
 }
 
-/** The Settings row that clears a matter's recognised text, or has its scans read again. */
+/** The Settings row that clears a matter's recognized text, or has its scans read again. */
 export function RecognizedTextRow({matter}) {
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);

@@ -73,7 +73,7 @@ test('the longest note fits an encrypted sync payload', () => {
 test.each([
   ['no points', {path: {width: 0.003, points: []}}],
   ['a point outside the page', {path: {width: 0.003, points: [[2, 0.5, 0.5]]}}],
-  ['a colour that is not hexadecimal', {colour: 'url(#a)'}],
+  ['a color that is not hexadecimal', {colour: 'url(#a)'}],
   ['an unknown visibility', {visibility: 'public'}],
 ])('a marking with %s is invalid', (_, changes) => {
   expect(markupContentSchema.safeParse({...MARKUP, ...changes}).success).toBe(

@@ -47,17 +47,15 @@ export function filterSharedMarkups(markups, scope, userId) {
   return markups.filter(predicates[scope]);
 }
 
-function parseColour(colour) {
+function parseColor(hex) {
   return rgb(
-    ...colour
-      .match(/[0-9a-f]{2}/gi)
-      .map(channel => parseInt(channel, 16) / 255),
+    ...hex.match(/[0-9a-f]{2}/gi).map(channel => parseInt(channel, 16) / 255),
   );
 }
 
 function drawMarkup(pdfPage, markup, pageSize) {
   const {d, lineWidth} = getMarkupShape(markup, pageSize);
-  const color = parseColour(markup.colour);
+  const color = parseColor(markup.colour);
   const paint = lineWidth
     ? {
         borderColor: color,

@@ -4,7 +4,7 @@ import {countReadableCharacters, isGarbled, joinWords} from '../pageText.js';
 // Fewer characters are a misread rule, logo or speck.
 const MIN_ADDED_CHARACTER_COUNT = 4;
 
-// One ten-thousandth of a page is finer than a pixel of the recognised image.
+// One ten-thousandth of a page is finer than a pixel of the recognized image.
 const RECT_DECIMAL_COUNT = 4;
 
 function containsCenter(rect, word) {

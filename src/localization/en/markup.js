@@ -13,9 +13,9 @@ export default {
     callOut: 'Call-out',
   },
   options: 'Colour and options',
-  colourOf: {pen: 'Pen colour', highlighter: 'Highlighter colour'},
+  colorOf: {pen: 'Pen colour', highlighter: 'Highlighter colour'},
   widthOf: {pen: 'Pen width', highlighter: 'Width away from text'},
-  colours: {
+  colors: {
     red: 'Red',
     blue: 'Blue',
     green: 'Green',

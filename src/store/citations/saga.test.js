@@ -178,7 +178,7 @@ describe('Recognise citations', () => {
   });
 });
 
-test('Cited in lists briefs first, then recognised exhibits', async () => {
+test('Cited in lists briefs first, then recognized exhibits', async () => {
   const app = await openSample();
   await recognize(app, 'R-30');
   await listLinks(app, 'C-41');

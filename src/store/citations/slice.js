@@ -13,7 +13,7 @@ export const recognitionCancelled = createAction(
   'citations/recognitionCancelled',
 );
 
-/** The recognised links of one page were committed. */
+/** The recognized links of one page were committed. */
 export const linksSaved = createAction('citations/linksSaved');
 
 const slice = createSlice({

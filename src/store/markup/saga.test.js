@@ -48,7 +48,7 @@ const BLUE = '#1D5FD1';
 
 let app;
 
-const listColours = () =>
+const listColors = () =>
   app.select(selectCurrentMarkups).map(({colour}) => colour);
 const undoEdit = () => app.dispatch(undoRequested(app.select(selectLocation)));
 const redoEdit = () => app.dispatch(redoRequested(app.select(selectLocation)));
@@ -110,7 +110,7 @@ describe('saving', () => {
 
     await restartAt('C-41', 3);
 
-    expect(listColours()).toEqual([]);
+    expect(listColors()).toEqual([]);
   });
 
   test('a stroke on an exhibit of another matter is not written to the open one', () => {
@@ -139,7 +139,7 @@ describe('saving', () => {
     expect(await listSavedRows(app, 'Markup')).toEqual([]);
   });
 
-  test('each tool remembers its own colour after a restart', async () => {
+  test('each tool remembers its own color after a restart', async () => {
     app.dispatch(toolSettingChanged({tool: 'pen', colour: 'blue'}));
 
     await restartAt('C-41', 3);
@@ -185,7 +185,7 @@ describe('a failed write', () => {
     await reopenMatter();
     await openMarkedPage(app, 'C-41', 3);
 
-    expect(listColours()).toEqual([RED]);
+    expect(listColors()).toEqual([RED]);
   });
 });
 
@@ -213,7 +213,7 @@ describe('history', () => {
       redoEdit,
     ].map(step => {
       step();
-      return listColours();
+      return listColors();
     });
 
     expect(steps).toEqual([[RED, BLUE], [RED], [], [RED], [RED, BLUE], []]);
@@ -226,7 +226,7 @@ describe('history', () => {
 
     await restartAt('C-41', 3);
 
-    expect(listColours()).toEqual([RED]);
+    expect(listColors()).toEqual([RED]);
   });
 
   test('a new stroke ends redo', () => {
@@ -236,7 +236,7 @@ describe('history', () => {
 
     redoEdit();
 
-    expect(listColours()).toEqual([BLUE]);
+    expect(listColors()).toEqual([BLUE]);
   });
 
   test('the toast of Clear page undoes it', () => {
@@ -244,7 +244,7 @@ describe('history', () => {
 
     app.dispatch(app.select(selectToast).button.action);
 
-    expect(listColours()).toEqual([RED]);
+    expect(listColors()).toEqual([RED]);
   });
 
   test('a new stroke dismisses the toast whose Undo would now delete it', () => {
@@ -262,7 +262,7 @@ describe('history', () => {
     undoEdit();
 
     app.openPage('C-41', 3);
-    expect(listColours()).toEqual([RED]);
+    expect(listColors()).toEqual([RED]);
   });
 });
 
@@ -293,7 +293,7 @@ describe('a colleague’s marking', () => {
   test('cannot be deleted', () => {
     deleteMarkups(app.select(selectCurrentMarkups));
 
-    expect(listColours()).toEqual([BLUE]);
+    expect(listColors()).toEqual([BLUE]);
   });
 
   test('can be hidden', () => {
@@ -374,7 +374,7 @@ describe('a marking on a replaced document', () => {
   });
 
   test('is not on the current version', () => {
-    expect(listColours()).toEqual([]);
+    expect(listColors()).toEqual([]);
   });
 
   test('is kept on the chosen page', async () => {
@@ -382,7 +382,7 @@ describe('a marking on a replaced document', () => {
 
     await restartAt('C-43', 2);
 
-    expect(listColours()).toEqual([RED]);
+    expect(listColors()).toEqual([RED]);
     expect(app.select(selectEarlierPages)).toEqual([]);
   });
 
@@ -391,7 +391,7 @@ describe('a marking on a replaced document', () => {
 
     undoEdit();
 
-    expect(listColours()).toEqual([]);
+    expect(listColors()).toEqual([]);
     expect(app.select(selectEarlierPages)).toHaveLength(1);
   });
 

@@ -98,8 +98,8 @@ export function* runTask(findTaskEffect) {
 }
 
 /**
- * Recognises a page now if it needs it, for a command that the user gave: ahead of the queue, at any
- * battery level, and also if it was cleared or has failed. Returns false if it cannot be recognised.
+ * Recognizes a page now if it needs it, for a command that the user gave: ahead of the queue, at any
+ * battery level, and also if it was cleared or has failed. Returns false if it cannot be recognized.
  */
 export function* ensurePageRecognized(exhibit, page) {
   const readState = call(callRepository, findPageOcrState, exhibit.id, page);

@@ -34,7 +34,7 @@ let tablet;
 let recognizeWords;
 let renderedPages;
 
-/** The recogniser is a mock, and a rendered page is an empty file. */
+/** The recognizer is a mock, and a rendered page is an empty file. */
 function createServices() {
   recognizeWords = jest.fn(async () => [WORD]);
   renderedPages = [];
@@ -102,7 +102,7 @@ beforeEach(async () => {
 
 afterEach(() => tablet.stop());
 
-test('recognises the scans of a matter that is not open', async () => {
+test('recognizes the scans of a matter that is not open', async () => {
   await restartWithBattery();
   await waitForCount('done', 3);
 
@@ -182,7 +182,7 @@ test('gives up on a page during which the app ended three times', async () => {
   expect(await listOcrStates()).toEqual(['failed', 'done']);
 });
 
-test('recognises a page after the user cancelled it three times', async () => {
+test('recognizes a page after the user cancelled it three times', async () => {
   const request = recognitionRequested(getTestExhibitId('C-1'));
   await openMatter();
   for (let cancelCount = 0; cancelCount < 3; cancelCount++) {
@@ -252,7 +252,7 @@ describe('a page that fails twice', () => {
     expect(await countResults('zygote')).toBe(2);
   });
 
-  test('is recognised when the user tries again', async () => {
+  test('is recognized when the user tries again', async () => {
     tablet.store.dispatch(ocrRequeueRequested(MATTER_ID));
     await waitForCount('done', 3);
 
@@ -260,7 +260,7 @@ describe('a page that fails twice', () => {
   });
 });
 
-describe('clearing recognised text', () => {
+describe('clearing recognized text', () => {
   beforeEach(async () => {
     await restartWithBattery();
     await waitForCount('done', 3);

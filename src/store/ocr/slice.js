@@ -7,7 +7,7 @@ import {selectMatterId} from 'store/matter/selectors';
  */
 export const pageRecognitionFinished = createAction('ocr/pageFinished');
 
-/** Payload: `matterId`. The matter's scans stay unrecognised until `ocrRequeueRequested`. */
+/** Payload: `matterId`. The matter's scans stay unrecognized until `ocrRequeueRequested`. */
 export const ocrClearRequested = createAction('ocr/clearRequested');
 
 /** Payload: `matterId`. Queues the matter's failed and cleared pages again. */
@@ -46,7 +46,7 @@ export const selectOcrCounts = (state, matterId) =>
   state.ocr.countsByMatterId[matterId] ?? NO_PAGES;
 export const selectOcrPauseReason = state => state.ocr.pauseReason;
 
-/** The open matter's pages that could not be recognised. */
+/** The open matter's pages that could not be recognized. */
 export const selectFailedOcrPages = createSelector(
   state => state.ocr.failedPages,
   selectMatterId,

@@ -16,7 +16,7 @@ import {
   selectPageWordsRequest,
 } from './slice';
 
-/** Returns a page's word boxes: the recognised words of a scan, otherwise those of the PDF. */
+/** Returns a page's word boxes: the recognized words of a scan, otherwise those of the PDF. */
 export function* loadPageWords(exhibit, page) {
   const {directory} = yield getContext('workspace');
   const pageCache = yield getContext('pageCache');

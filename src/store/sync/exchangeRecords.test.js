@@ -259,7 +259,7 @@ test.each([
   ['a null content', {content: null}],
   ['a path without points', {content: createMarkupContent({path: {}})}],
   ['page 0', {content: createMarkupContent({page: 0})}],
-  ['an invalid colour', {content: createMarkupContent({colour: 'url(x)'})}],
+  ['an invalid color', {content: createMarkupContent({colour: 'url(x)'})}],
   ['an impossible date', {content: createMarkupContent({createdAt: 9e15})}],
   ['a note without a body', {kind: 'note', content: {exhibitId: EXHIBIT_ID}}],
   ['the tombstone of a note', {kind: 'note', deleted: true}],

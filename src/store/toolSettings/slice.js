@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-/** The colour and width of each drawing tool, as names from `theme/markupStyles`. */
+/** The color and width of each drawing tool, as names from `theme/markupStyles`. */
 const slice = createSlice({
   name: 'toolSettings',
   initialState: {

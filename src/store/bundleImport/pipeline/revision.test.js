@@ -100,9 +100,9 @@ describe('a new revision', () => {
     expect((await tablet.findExhibit('R-1')).isWithdrawn).toBe(true);
   });
 
-  test('keeps the recognised text of an unchanged document', async () => {
+  test('keeps the recognized text of an unchanged document', async () => {
     await executeSql(
-      "UPDATE PageText SET text = 'recognised', source = 'ocr' WHERE needsOcr",
+      "UPDATE PageText SET text = 'recognized', source = 'ocr' WHERE needsOcr",
     );
     await executeSql("UPDATE Exhibit SET ocrState = 'done'");
 
@@ -110,12 +110,12 @@ describe('a new revision', () => {
 
     expect(await tablet.listPageTexts('C-1')).toEqual([
       'contract',
-      'recognised',
+      'recognized',
     ]);
     expect((await tablet.findExhibit('C-1')).ocrState).toBe('done');
   });
 
-  test('keeps links recognised on the tablet only in unchanged documents', async () => {
+  test('keeps links recognized on the tablet only in unchanged documents', async () => {
     for (const label of ['C-1', 'C-2', 'R-1']) {
       await executeSql(
         `INSERT INTO CitationLink (matterId, sourceDocId, page, rect, label, exhibitId, targetPage, isRecognisedOnTablet)

@@ -8,7 +8,7 @@ const MAX_BATCH_PAGE_COUNT = 1_000;
 
 /**
  * Writes the text of `documents` as staged rows, which `buildDocumentWrites` publishes. A
- * document that `storedExhibits` has with the same PDF is skipped, and so keeps its recognised text.
+ * document that `storedExhibits` has with the same PDF is skipped, and so keeps its recognized text.
  * @param {Function} openText `document` → a function that returns `{text, needsOcr}` for a page
  *   number. Either may return a promise.
  * @returns {Promise<Map<string, 'pending'|'done'>>} The `ocrState` of each written document, by id.
