@@ -2,9 +2,17 @@ import {
   selectCurrentMarkups,
   selectIsExhibitLoaded,
 } from 'store/markup/selectors';
-import {markupsEdited} from 'store/markup/slice';
+import {
+  markupsDeleteRequested,
+  markupsEdited,
+  redoRequested,
+  undoRequested,
+} from 'store/markup/slice';
 import {selectPendingWrites} from 'store/pendingWrites/slice';
 import {selectLocation, selectOpenExhibit} from 'store/viewer/selectors';
+
+export const RED = '#D41F2C';
+export const BLUE = '#1D5FD1';
 
 /** Opens a page in a store from `openDemoMatter`, and resolves when its markings are loaded. */
 export async function openMarkedPage(app, label, page) {
@@ -19,7 +27,7 @@ export function addStroke({dispatch, select}, changes) {
   const stroke = {
     documentSha256: select(selectOpenExhibit).documentSha256,
     kind: 'ink',
-    colour: '#D41F2C',
+    colour: RED,
     visibility: 'team',
     path: {
       width: 0.003,
@@ -34,6 +42,19 @@ export function addStroke({dispatch, select}, changes) {
   return select(selectCurrentMarkups).at(-1);
 }
 
+export const deleteMarkups = ({dispatch, select}, markups) =>
+  dispatch(markupsDeleteRequested({...select(selectLocation), markups}));
+
+export const undoEdit = ({dispatch, select}) =>
+  dispatch(undoRequested(select(selectLocation)));
+
+export const redoEdit = ({dispatch, select}) =>
+  dispatch(redoRequested(select(selectLocation)));
+
+/** Returns the color of each marking on the open page. */
+export const listColors = ({select}) =>
+  select(selectCurrentMarkups).map(markup => markup.colour);
+
 /** Resolves when every marking and note is in the database. */
 export function waitForWrites({waitForState}) {
   return waitForState(state => {
@@ -47,4 +68,12 @@ export async function listSavedRows(app, table) {
   await waitForWrites(app);
   const database = await app.openDatabase();
   return database.query(`SELECT * FROM ${table} ORDER BY rowid`, []);
+}
+
+/** Restarts `app` once every write has committed, opens a page, and returns the new store. */
+export async function restartAt(app, label, page) {
+  await waitForWrites(app);
+  const restartedApp = await app.restart();
+  await openMarkedPage(restartedApp, label, page);
+  return restartedApp;
 }

@@ -1,7 +1,7 @@
 import {NavigationCause} from 'domain/navigationCause';
 import {selectListsStatus} from 'store/hearingList/selectors';
-import {selectExhibitsByLabel} from 'store/matter/selectors';
-import {matterOpenRequested} from 'store/matter/slice';
+import {selectExhibitsByLabel, selectMatter} from 'store/matter/selectors';
+import {matterClosed, matterOpenRequested} from 'store/matter/slice';
 import {selectLocation} from 'store/viewer/selectors';
 import {pageRequested} from 'store/viewer/slice';
 import {ensureDemoBundles} from '../sample/demoBundles.mjs';
@@ -40,4 +40,13 @@ export async function openDemoMatter() {
   await importDemoBundle(testStore, 'editable');
   testStore.store.dispatch(matterOpenRequested({matterId: EDITABLE_MATTER.id}));
   return waitForMatter(testStore);
+}
+
+/** Closes the open matter, awaits `beforeOpening` and opens the matter again. */
+export async function reopenMatter(app, beforeOpening) {
+  const matterId = app.select(selectMatter).id;
+  app.dispatch(matterClosed());
+  await beforeOpening?.();
+  app.dispatch(matterOpenRequested({matterId}));
+  await waitForMatter(app);
 }

@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import {getButton, pressButton} from './buttons';
 import {interpolatePoints} from './input';
 import {pickBundle} from './matters';
@@ -9,12 +10,25 @@ const BLANK_LINE = [
   {x: 0.7, y: 0.9},
 ];
 
+/** A line that crosses `BLANK_LINE`. */
+export const CROSSING_LINE = [
+  {x: 0.45, y: 0.85},
+  {x: 0.45, y: 0.95},
+];
+
 export const getToolbarButton = (page, name) =>
   page
     .getByRole('toolbar', {name: 'Markup tools'})
     .getByRole('button', {name, exact: true});
 
 export const selectTool = (page, name) => getToolbarButton(page, name).click();
+
+/** Opens the tool's options, clicks the control with `role` and `name`, and closes them. */
+export async function chooseOption(page, role, name) {
+  await getToolbarButton(page, 'Colour and options').click();
+  await page.getByRole(role, {name}).click();
+  await page.mouse.click(5, 5);
+}
 
 /** The finished markings of `kind` ('ink' or 'highlight') on the tablet's or the display's `page`. */
 export const getMarkupShapes = (page, kind = 'ink') =>
@@ -57,6 +71,11 @@ export async function getPageMarkups(app) {
   const {location} = await app.getState('viewer');
   const {markups} = await app.getState('markup');
   return markups[location.exhibitId]?.[location.page] ?? [];
+}
+
+export async function getOnlyMarkup(app) {
+  await expect.poll(() => getPageMarkups(app)).toHaveLength(1);
+  return (await getPageMarkups(app))[0];
 }
 
 /** Returns the box, in page fractions, of the open page's first word that starts with `text`. */

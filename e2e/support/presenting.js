@@ -1,9 +1,16 @@
 import {expect} from '@playwright/test';
 import {pressButton} from './buttons';
+import {getPointIn, interpolatePoints} from './input';
 import {decodeImage} from './pixels';
 import {openPage} from './viewer';
 
 export const getPresenterStatus = page => page.getByTestId('presenter-status');
+
+export const getCanvasCenter = page =>
+  getPointIn(page.getByTestId('page-canvas'));
+
+export const getLineFrom = (start, offsetY = 0) =>
+  interpolatePoints(start, {x: start.x + 140, y: start.y + offsetY});
 
 /** Waits until the display has drawn `pageNumber` of the exhibit `label`. */
 export async function waitForDisplayedPage(

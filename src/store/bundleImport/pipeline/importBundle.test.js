@@ -1,15 +1,12 @@
-import {readFileSync} from 'node:fs';
 import {findMatter, listMatters} from 'database/matterRepository';
-import {BUNDLE_LIMITS} from 'domain/manifest';
 import {getFileUri} from 'services/fileUri';
 import {createTestWorkspace} from '../../../../dev/testing/createTestWorkspace';
+import {getRefusal} from '../../../../dev/testing/getRefusal';
 import {
   getTestExhibitId,
   MATTER_ID,
   writeTestBundle,
-  writeTestFile,
 } from '../../../../dev/testing/testBundles';
-import {describeFailure} from '../describeFailure';
 import {importBundle} from './importBundle';
 
 const OTHER_MATTER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
@@ -18,18 +15,6 @@ let tablet;
 beforeEach(async () => {
   tablet = await createTestWorkspace();
 });
-
-/** Returns what the user is told when `startImport` fails, after checking that nothing was written. */
-async function getRefusal(startImport) {
-  const initialState = await tablet.readState();
-  const error = await startImport().then(
-    () => null,
-    reason => reason,
-  );
-  expect(error).not.toBeNull();
-  expect(await tablet.readState()).toEqual(initialState);
-  return {code: error.code, ...describeFailure(error)};
-}
 
 describe('a new matter', () => {
   test('ends with the counts of exhibits and pages', async () => {
@@ -133,7 +118,7 @@ describe('a new matter', () => {
       const path = await writeTestBundle({isEncrypted: true});
       const controller = new AbortController();
 
-      const refusal = await getRefusal(() =>
+      const refusal = await getRefusal(tablet, () =>
         tablet.importFile(path, {
           signal: controller.signal,
           onProgress: ({step}) => step === cancelledStep && controller.abort(),
@@ -178,144 +163,9 @@ describe('a download', () => {
   test('is refused if it holds another matter', async () => {
     const path = await writeTestBundle();
 
-    const {code} = await getRefusal(() =>
+    const {code} = await getRefusal(tablet, () =>
       importDownload(path, OTHER_MATTER_ID),
     );
     expect(code).toBe('WRONG_MATTER');
-  });
-});
-
-describe('a bundle that cannot be read', () => {
-  const editEntry = (index, changes) =>
-    writeTestBundle({
-      editEntries: entries =>
-        entries.with(index, {...entries[index], ...changes}),
-    });
-
-  // The ZIP writer refuses an unsafe name, so a safe one of the same length is overwritten.
-  async function writeUnsafeBundle() {
-    const path = await writeTestBundle({
-      editEntries: entries => [
-        ...entries,
-        {name: 'xx/escape', content: Buffer.from('x')},
-      ],
-    });
-    const archive = readFileSync(path, 'latin1').replaceAll('xx/e', '../e');
-    return writeTestFile(Buffer.from(archive, 'latin1'));
-  }
-
-  test.each([
-    ['an empty file', () => writeTestFile(''), 'is empty'],
-    ['a PDF', () => writeTestFile('%PDF-1.7'), 'not a bundle'],
-    [
-      'a ZIP without a manifest',
-      () => editEntry(0, {name: 'notes.txt'}),
-      'a ZIP file, but not a bundle',
-    ],
-    [
-      'a manifest that is not JSON',
-      () => editEntry(0, {content: Buffer.from('{')}),
-      'manifest.json is damaged',
-    ],
-    [
-      'an invalid manifest',
-      () => writeTestBundle({revision: 0}),
-      'matter.revision',
-    ],
-    [
-      'a PDF with the wrong hash',
-      () => editEntry(1, {content: Buffer.from('other')}),
-      'C-1 has been damaged or altered',
-    ],
-    [
-      'a text file with the wrong hash',
-      () => editEntry(4, {content: Buffer.from('{"pages":[]}')}),
-      'C-2 has been damaged or altered',
-    ],
-    [
-      'a text file with too few pages',
-      () =>
-        writeTestBundle({
-          editManifest: manifest => (manifest.exhibits[0].pageCount = 3),
-        }),
-      'has 2 pages, but its document has 3',
-    ],
-    [
-      'a missing entry',
-      () => editEntry(1, {name: 'other.pdf'}),
-      'C-1 is listed but missing',
-    ],
-    ['a path outside the archive', writeUnsafeBundle, 'outside the bundle'],
-  ])('names the cause for %s', async (_, writeFile, cause) => {
-    const path = await writeFile();
-
-    expect(await getRefusal(() => tablet.importFile(path))).toMatchObject({
-      title: 'Bundle could not be read',
-      message: expect.stringContaining(cause),
-      isBundleCorrupt: true,
-    });
-  });
-
-  test('asks for an update of the app if the format is newer', async () => {
-    const path = await writeTestBundle({
-      editManifest: manifest => (manifest.formatVersion = 2),
-    });
-
-    expect(await getRefusal(() => tablet.importFile(path))).toMatchObject({
-      title: 'Update Adduce to open this bundle',
-      isBundleCorrupt: false,
-    });
-  });
-});
-
-describe('limits', () => {
-  const importFileOfSize = size =>
-    importBundle(tablet.context, {
-      source: 'file',
-      file: {uri: 'content://never-read', name: 'large.adduce', size},
-    });
-
-  test('refuses a file over the size limit before copying it', async () => {
-    const {message} = await getRefusal(() => importFileOfSize(101e9));
-
-    expect(message).toContain('101.0 GB; the limit is 100.0 GB');
-  });
-
-  test('requires space for the staged copy before copying', async () => {
-    tablet.services.fileSystem.setFreeSpace(1.5e9);
-
-    const {message} = await getRefusal(() => importFileOfSize(1e9));
-
-    expect(message).toMatch(
-      /needs 2\.\d GB while it runs, and 1\.5 GB is free/,
-    );
-  });
-
-  test('requires space for the sizes that the archive declares', async () => {
-    const {archive} = tablet.services;
-    const path = await writeTestBundle();
-    const entries = await archive.listEntries(path);
-    jest
-      .spyOn(archive, 'listEntries')
-      .mockResolvedValue([...entries, {name: 'compressed', size: 90e9}]);
-
-    const {title} = await getRefusal(() => tablet.importFile(path));
-
-    expect(title).toBe('Not enough storage');
-  });
-
-  test('refuses too many pages before unpacking', async () => {
-    const onProgress = jest.fn();
-    const path = await writeTestBundle({
-      editManifest: manifest =>
-        (manifest.exhibits[0].pageCount = BUNDLE_LIMITS.pageCount),
-    });
-
-    const {title} = await getRefusal(() =>
-      tablet.importFile(path, {onProgress}),
-    );
-
-    expect(title).toBe('This bundle is too large');
-    expect(onProgress.mock.calls.map(([{step}]) => step)).toEqual(['read']);
   });
 });

@@ -4,7 +4,7 @@ import {
 } from 'database/matterStateRepository';
 import {listParties} from 'database/partyRepository';
 import {insertShownPage} from 'database/shownPageRepository';
-import {createTestWorkspace} from '../../../../dev/testing/createTestWorkspace';
+import {createRevisionWorkspace} from '../../../../dev/testing/createRevisionWorkspace';
 import {
   BRIEF_ID,
   getTestExhibitId,
@@ -14,37 +14,17 @@ import {
 } from '../../../../dev/testing/testBundles';
 import {describeFailure} from '../describeFailure';
 
-// Against the first revision: C-1 is unchanged, C-2 replaced, C-3 new and R-1 withdrawn.
-const SECOND_EXHIBITS = {
-  'C-1': ['contract', ''],
-  'C-2': ['corrected letter', 'annex'],
-  'C-3': ['invoice'],
-};
-
 let tablet;
 beforeEach(async () => {
-  tablet = await createTestWorkspace();
-  await tablet.importFile(await writeTestBundle());
+  tablet = await createRevisionWorkspace();
 });
-
-async function importRevision(options, callbacks) {
-  const path = await writeTestBundle({
-    revision: 2,
-    exhibits: SECOND_EXHIBITS,
-    ...options,
-  });
-  return tablet.importFile(path, callbacks);
-}
 
 const executeSql = (sql, ...params) =>
   tablet.database.executeBatch([[sql, params]]);
-const readTable = async name => (await tablet.readState()).rows[name];
-const hasFile = async ({filePath}) =>
-  filePath in (await tablet.readState()).files;
 
 describe('a new revision', () => {
   test('names what is new, replaced and withdrawn', async () => {
-    expect((await importRevision()).changes).toEqual({
+    expect((await tablet.importRevision()).changes).toEqual({
       added: ['C-3'],
       replaced: ['C-2'],
       withdrawn: ['R-1'],
@@ -64,7 +44,7 @@ describe('a new revision', () => {
       await tablet.readState()
     ).rows;
 
-    await importRevision();
+    await tablet.importRevision();
 
     expect((await tablet.readState()).rows).toMatchObject({
       Markup,
@@ -81,7 +61,7 @@ describe('a new revision', () => {
       buildMatterStateSave(MATTER_ID, 'syncCursor', cursor),
     );
 
-    await importRevision();
+    await tablet.importRevision();
 
     expect(
       await findMatterState(tablet.database, MATTER_ID, 'syncCursor'),
@@ -95,7 +75,7 @@ describe('a new revision', () => {
       shownAt: 1,
     });
 
-    await importRevision();
+    await tablet.importRevision();
 
     expect((await tablet.findExhibit('R-1')).isWithdrawn).toBe(true);
   });
@@ -106,7 +86,7 @@ describe('a new revision', () => {
     );
     await executeSql("UPDATE Exhibit SET ocrState = 'done'");
 
-    await importRevision();
+    await tablet.importRevision();
 
     expect(await tablet.listPageTexts('C-1')).toEqual([
       'contract',
@@ -125,9 +105,9 @@ describe('a new revision', () => {
       );
     }
 
-    await importRevision({citedLabels: ['C-3']});
+    await tablet.importRevision({citedLabels: ['C-3']});
 
-    expect(await readTable('CitationLink')).toMatchObject([
+    expect(await tablet.readTable('CitationLink')).toMatchObject([
       {sourceDocId: getTestExhibitId('C-1'), label: 'C-9'},
       {sourceDocId: BRIEF_ID, label: 'C-3'},
     ]);
@@ -138,7 +118,7 @@ describe('a new revision', () => {
       'UPDATE Party SET allottedSeconds = 60 WHERE position = 0',
     );
 
-    await importRevision({
+    await tablet.importRevision({
       parties: PARTIES.map(party => ({...party, allottedSeconds: 7200})),
     });
 
@@ -152,7 +132,7 @@ describe('a new revision', () => {
     const [, respondent] = await listParties(tablet.database, MATTER_ID);
     await tablet.addClockRun(respondent.id);
 
-    await importRevision({parties: []});
+    await tablet.importRevision({parties: []});
 
     expect(await listParties(tablet.database, MATTER_ID)).toEqual([respondent]);
   });
@@ -162,7 +142,7 @@ describe('a new revision', () => {
     const onSummary = jest.fn();
 
     await expect(
-      importRevision({}, {authenticate: () => false, onSummary}),
+      tablet.importRevision({}, {authenticate: () => false, onSummary}),
     ).rejects.toMatchObject({code: 'CANCELLED'});
     expect(onSummary).not.toHaveBeenCalled();
   });
@@ -170,97 +150,11 @@ describe('a new revision', () => {
   test('of a locked matter leaves it locked', async () => {
     await executeSql('UPDATE Matter SET locked = 1');
 
-    await importRevision({}, {authenticate: () => true});
+    await tablet.importRevision({}, {authenticate: () => true});
 
-    expect(await readTable('Matter')).toMatchObject([{revision: 2, locked: 1}]);
-  });
-});
-
-describe('a replaced document', () => {
-  test('has the new text only', async () => {
-    await importRevision();
-
-    expect(await tablet.listPageTexts('C-2')).toEqual(SECOND_EXHIBITS['C-2']);
-  });
-
-  test.each(['addMarking', 'addStop'])(
-    'is kept as an earlier version after %s',
-    async addWork => {
-      const earlier = await tablet.findExhibit('C-2');
-      await tablet[addWork]('C-2');
-
-      await importRevision();
-
-      expect(await readTable('EarlierVersion')).toMatchObject([
-        {documentSha256: earlier.documentSha256, pageCount: 1},
-      ]);
-      expect(await hasFile(earlier)).toBe(true);
-    },
-  );
-
-  test('is kept for a marking that is saved during the import', async () => {
-    await importRevision(
-      {},
-      {onProgress: ({step}) => step === 'verify' && tablet.addMarking('C-2')},
-    );
-
-    expect(await readTable('EarlierVersion')).toHaveLength(1);
-  });
-
-  test('is removed if its only marking was erased', async () => {
-    const earlier = await tablet.findExhibit('C-2');
-    await tablet.addMarking('C-2', {deleted: 1});
-
-    await importRevision();
-
-    expect(await readTable('EarlierVersion')).toEqual([]);
-    expect(await hasFile(earlier)).toBe(false);
-  });
-
-  test('is no longer an earlier version when a revision restores it', async () => {
-    const earlier = await tablet.findExhibit('C-2');
-    await tablet.addMarking('C-2');
-    await importRevision();
-
-    await tablet.importFile(await writeTestBundle({revision: 3}));
-
-    expect(await readTable('EarlierVersion')).toEqual([]);
-    expect(await hasFile(earlier)).toBe(true);
-  });
-});
-
-describe('a withdrawn exhibit', () => {
-  test.each(['addMarking', 'addNote', 'addStop'])(
-    'stays, labelled, after %s',
-    async addWork => {
-      await tablet[addWork]('R-1');
-
-      await importRevision();
-
-      const exhibit = await tablet.findExhibit('R-1');
-      expect(exhibit.isWithdrawn).toBe(true);
-      expect(await hasFile(exhibit)).toBe(true);
-      expect(await tablet.listPageTexts('R-1')).toEqual(['reply']);
-    },
-  );
-
-  test('without work is removed with its file and text', async () => {
-    const exhibit = await tablet.findExhibit('R-1');
-
-    await importRevision();
-
-    expect(await tablet.findExhibit('R-1')).toBeUndefined();
-    expect(await hasFile(exhibit)).toBe(false);
-    expect(await tablet.listPageTexts('R-1')).toEqual([]);
-  });
-
-  test('loses its label when a later revision lists it again', async () => {
-    await tablet.addNote('R-1');
-    await importRevision();
-
-    await tablet.importFile(await writeTestBundle({revision: 3}));
-
-    expect((await tablet.findExhibit('R-1')).isWithdrawn).toBe(false);
+    expect(await tablet.readTable('Matter')).toMatchObject([
+      {revision: 2, locked: 1},
+    ]);
   });
 });
 
@@ -278,19 +172,22 @@ describe('a revision that is not newer', () => {
     const initialState = await tablet.readState();
 
     await expect(
-      importRevision({revision: 1}, {confirmSameRevision: () => false}),
+      tablet.importRevision({revision: 1}, {confirmSameRevision: () => false}),
     ).rejects.toMatchObject({code: 'CANCELLED'});
     expect(await tablet.readState()).toEqual(initialState);
   });
 
   test('with other content is applied if the user confirms', async () => {
-    await importRevision({revision: 1}, {confirmSameRevision: () => true});
+    await tablet.importRevision(
+      {revision: 1},
+      {confirmSameRevision: () => true},
+    );
 
     expect(await tablet.findExhibit('C-3')).toBeDefined();
   });
 
   test('is refused with both numbers if it is older', async () => {
-    await importRevision();
+    await tablet.importRevision();
 
     const failure = await tablet
       .importFile(await writeTestBundle())
