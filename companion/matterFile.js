@@ -2,8 +2,9 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {v5 as createUuidV5} from 'uuid';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {matterSchema, partiesSchema} from '../src/domain/manifest.js';
+import {createIntegerSchema, formatIssuePath} from '../src/domain/schemas.js';
 import {writeJsonFile} from './atomicFile.js';
 import {InputError} from './report.js';
 
@@ -20,21 +21,34 @@ const PARTY_NAMES = {
 };
 
 // Unknown keys are refused, so that a misspelt "encrypted" does not pass for false.
-const matterFileSchema = z.strictObject({
-  ...matterSchema.shape,
-  revision: z.int().min(0),
-  encrypted: z.boolean(),
+const matterFileSchema = v.strictObject({
+  ...matterSchema.entries,
+  revision: createIntegerSchema(0),
+  encrypted: v.boolean(),
   parties: partiesSchema,
-  briefs: z
-    .array(
-      z.object({
-        id: matterSchema.shape.id,
-        file: z.string(),
-        sha256: z.string(),
+  briefs: v.optional(
+    v.array(
+      v.object({
+        id: matterSchema.entries.id,
+        file: v.string(),
+        sha256: v.string(),
       }),
-    )
-    .default([]),
+    ),
+    [],
+  ),
 });
+
+function describeIssue({expected, received, message}) {
+  if (expected === 'never') {
+    return 'not a known setting';
+  }
+  return received === 'undefined' ? 'missing' : message;
+}
+
+function formatIssue(issue) {
+  const location = issue.path ? formatIssuePath(issue.path) : FILE_NAME;
+  return `      "${location}": ${describeIssue(issue)}`;
+}
 
 /** Reads `matter.json`, or describes a new matter. `revision` is the last one built. */
 export async function readMatterFile(directory) {
@@ -57,13 +71,13 @@ export async function readMatterFile(directory) {
       briefs: [],
     };
   }
-  const result = matterFileSchema.safeParse(value);
+  const result = v.safeParse(matterFileSchema, value);
   if (!result.success) {
     throw new InputError(
-      `"${FILE_NAME}" needs correcting:\n${z.prettifyError(result.error)}`,
+      `"${FILE_NAME}" needs correcting:\n${result.issues.map(formatIssue).join('\n')}`,
     );
   }
-  return result.data;
+  return result.output;
 }
 
 export function writeMatterFile(directory, matter) {

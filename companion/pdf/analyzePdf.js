@@ -2,8 +2,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
-import {getDocument, OPS} from 'pdfjs-dist/legacy/build/pdf.min.mjs';
-import 'pdfjs-dist/legacy/build/pdf.worker.min.mjs';
+import {getDocument, OPS} from 'unpdf/pdfjs';
 import {needsOcr} from '../../src/domain/pageText.js';
 import {hashBytes} from '../hash.js';
 import {getPageLinks, getPageText, getPageWords} from './pageContent.js';
@@ -44,6 +43,10 @@ async function analyzePage(page, {isBrief, maxTextLength}) {
 }
 
 async function analyzePages(bytes, options) {
+  if (options.isBrief) {
+    // pdf.js needs this method, which Node 20 lacks, to report a font's glyph widths.
+    await import('core-js/stable/array-buffer/transfer-to-fixed-length.js');
+  }
   const loadingTask = getDocument({
     data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length),
     cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,

@@ -18,7 +18,5 @@ export function createWorkerPool({isRebuild}) {
     concurrentTasksPerWorker: TASKS_PER_WORKER,
     resourceLimits: {maxYoungGenerationSizeMb: YOUNG_GENERATION_MB},
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-    // pdf.js loads @napi-rs/canvas, which otherwise reads every installed font.
-    env: {DISABLE_SYSTEM_FONTS_LOAD: '1'},
   });
 }

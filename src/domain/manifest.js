@@ -1,6 +1,13 @@
 import {isExists} from 'date-fns/isExists';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {formatLabel, getExhibitId, parseLabel} from './label.js';
+import {
+  createIntegerSchema,
+  formatIssuePath,
+  rectSchema,
+  sha256Schema,
+  uuidSchema,
+} from './schemas.js';
 
 export const FORMAT_VERSION = 1;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
@@ -60,81 +67,84 @@ function findDuplicate(values) {
   return null;
 }
 
-const idSchema = z.uuid().lowercase();
-const hashSchema = z.string().regex(/^[0-9a-f]{64}$/, 'not a SHA-256 hash');
-const titleSchema = z.string().max(BUNDLE_LIMITS.titleLength);
-const positiveIntegerSchema = z.int().min(1);
-const fractionSchema = z.number().min(0).max(1);
-const labelSchema = z.string().refine(isCanonicalLabel, 'not an exhibit label');
+const idSchema = v.pipe(
+  uuidSchema,
+  v.check(id => id === id.toLowerCase(), 'not in lower case'),
+);
+const titleSchema = v.pipe(v.string(), v.maxLength(BUNDLE_LIMITS.titleLength));
+const nameSchema = v.pipe(titleSchema, v.nonEmpty('empty'));
+const positiveIntegerSchema = createIntegerSchema(1);
+const labelSchema = v.pipe(
+  v.string(),
+  v.check(isCanonicalLabel, 'not an exhibit label'),
+);
 
-export const matterSchema = z.object({
+export const matterSchema = v.object({
   id: idSchema,
-  title: titleSchema.min(1),
+  title: nameSchema,
   caseNumber: titleSchema,
   revision: positiveIntegerSchema,
-  syncKey: z
-    .string()
-    .regex(/^[A-Za-z0-9+/]{43}=$/, 'not 32 bytes in base64')
-    .optional(),
+  syncKey: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^[A-Za-z0-9+/]{43}=$/, 'not 32 bytes in base64'),
+    ),
+  ),
 });
 
-export const partiesSchema = z
-  .array(
-    z.object({
-      name: titleSchema.min(1),
-      prefixes: z.array(
-        z.string().regex(/^[A-Z]{1,6}$/, 'not 1 to 6 capital letters'),
-      ),
-      allottedSeconds: z.int().min(0),
-    }),
-  )
-  .refine(
+const partySchema = v.object({
+  name: nameSchema,
+  prefixes: v.array(
+    v.pipe(v.string(), v.regex(/^[A-Z]{1,6}$/, 'not 1 to 6 capital letters')),
+  ),
+  allottedSeconds: createIntegerSchema(0),
+});
+
+export const partiesSchema = v.pipe(
+  v.array(partySchema),
+  v.check(
     parties => findDuplicate(parties.map(party => party.name)) === null,
     'two parties have the same name',
-  )
-  .refine(
+  ),
+  v.check(
     parties => findDuplicate(parties.flatMap(party => party.prefixes)) === null,
     'a prefix is listed twice',
-  );
+  ),
+);
 
-const documentSchema = z.object({
+const documentSchema = v.object({
   id: idSchema,
   title: titleSchema,
-  date: z.string().refine(isCalendarDate, 'not a calendar date').nullable(),
+  date: v.nullable(
+    v.pipe(v.string(), v.check(isCalendarDate, 'not a calendar date')),
+  ),
   pageCount: positiveIntegerSchema,
-  sha256: hashSchema,
-  textSha256: hashSchema,
+  sha256: sha256Schema,
+  textSha256: sha256Schema,
 });
 
-const rectSchema = z.object({
-  x: fractionSchema,
-  y: fractionSchema,
-  width: fractionSchema,
-  height: fractionSchema,
-});
-
-const linkSchema = z.object({
+const linkSchema = v.object({
   sourceDocId: idSchema,
   page: positiveIntegerSchema,
-  rects: z.array(rectSchema).min(1),
+  rects: v.pipe(v.array(rectSchema), v.nonEmpty()),
   label: labelSchema,
   targetPage: positiveIntegerSchema,
 });
 
-const manifestSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+const manifestSchema = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
   matter: matterSchema,
   parties: partiesSchema,
-  exhibits: z.array(documentSchema.extend({label: labelSchema})),
-  briefs: z.array(documentSchema),
-  links: z.array(linkSchema),
+  exhibits: v.array(v.object({...documentSchema.entries, label: labelSchema})),
+  briefs: v.array(documentSchema),
+  links: v.array(linkSchema),
 });
 
-const textFileSchema = z.object({
-  pages: z.array(
-    z.object({
-      text: z.string().max(BUNDLE_LIMITS.pageTextLength),
-      needsOcr: z.boolean(),
+const textFileSchema = v.object({
+  pages: v.array(
+    v.object({
+      text: v.pipe(v.string(), v.maxLength(BUNDLE_LIMITS.pageTextLength)),
+      needsOcr: v.boolean(),
     }),
   ),
 });
@@ -155,15 +165,15 @@ function assertWithinLimit(count, limit, noun) {
 }
 
 function parseWithSchema(schema, value, subject) {
-  const result = schema.safeParse(value);
+  const result = v.safeParse(schema, value, {abortEarly: true});
   if (result.success) {
-    return result.data;
+    return result.output;
   }
-  const [{path, message}] = result.error.issues;
-  const location = path.length > 0 ? ` at ${z.core.toDotPath(path)}` : '';
+  const [issue] = result.issues;
+  const location = issue.path ? ` at ${formatIssuePath(issue.path)}` : '';
   throw new BundleFormatError(
     'INVALID',
-    `${subject} is invalid${location}: ${message}.`,
+    `${subject} is invalid${location}: ${issue.message}.`,
   );
 }
 

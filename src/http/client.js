@@ -1,4 +1,5 @@
 import axios from 'axios';
+import * as v from 'valibot';
 import {ApiError, ApiErrorCode} from './apiError';
 import {errorSchema} from './responseSchemas';
 
@@ -34,7 +35,7 @@ export async function sendRequest({serverUrl, token}, request, responseSchema) {
     });
 
   const isSuccess = status >= 200 && status < 300;
-  const body = (isSuccess ? responseSchema : errorSchema).safeParse(data);
+  const body = v.safeParse(isSuccess ? responseSchema : errorSchema, data);
   if (!body.success) {
     throw new ApiError(
       ApiErrorCode.UNEXPECTED_RESPONSE,
@@ -42,7 +43,7 @@ export async function sendRequest({serverUrl, token}, request, responseSchema) {
     );
   }
   if (!isSuccess) {
-    throw new ApiError(body.data.code, body.data.message);
+    throw new ApiError(body.output.code, body.output.message);
   }
-  return body.data;
+  return body.output;
 }

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {ApiError, ApiErrorCode} from './apiError';
 import {announcementSchema} from './responseSchemas';
 
@@ -8,7 +9,7 @@ const ERROR_CODES_BY_CLOSE_CODE = {
 
 function parseRevision(message) {
   try {
-    return announcementSchema.parse(JSON.parse(message)).revision;
+    return v.parse(announcementSchema, JSON.parse(message)).revision;
   } catch {
     return null;
   }

@@ -1,44 +1,57 @@
-import {z} from 'zod';
+import * as v from 'valibot';
+import {
+  createIntegerSchema,
+  serverIdSchema,
+  sha256Schema,
+} from 'domain/schemas';
+
+const integerSchema = createIntegerSchema();
 
 const licenceFields = {
-  licenceType: z.enum(['trial', 'firm', 'none']),
-  trialStartedAt: z.int(),
-  licenceExpiresAt: z.int(),
+  licenceType: v.picklist(['trial', 'firm', 'none']),
+  trialStartedAt: integerSchema,
+  licenceExpiresAt: integerSchema,
 };
 
-export const errorSchema = z.object({code: z.string(), message: z.string()});
+export const errorSchema = v.object({code: v.string(), message: v.string()});
 
-export const noContentSchema = z.literal('').transform(() => undefined);
+export const noContentSchema = v.pipe(
+  v.literal(''),
+  v.transform(() => undefined),
+);
 
-export const sessionSchema = z.object({
-  token: z.string().min(1),
-  user: z.object({id: z.guid(), email: z.string(), ...licenceFields}),
-  serverTime: z.int(),
+export const sessionSchema = v.object({
+  token: v.pipe(v.string(), v.nonEmpty()),
+  user: v.object({id: serverIdSchema, email: v.string(), ...licenceFields}),
+  serverTime: integerSchema,
 });
 
-export const licenceSchema = z.object({...licenceFields, serverTime: z.int()});
-
-export const serverMatterSchema = z.object({
-  id: z.guid(),
-  title: z.string(),
-  caseNumber: z.string(),
-  revision: z.int(),
-  sizeBytes: z.int().nonnegative(),
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
-  encrypted: z.boolean(),
-  updatedAt: z.int(),
+export const licenceSchema = v.object({
+  ...licenceFields,
+  serverTime: integerSchema,
 });
 
-export const matterListSchema = z.object({
-  matters: z.array(serverMatterSchema),
+export const serverMatterSchema = v.object({
+  id: serverIdSchema,
+  title: v.string(),
+  caseNumber: v.string(),
+  revision: integerSchema,
+  sizeBytes: createIntegerSchema(0),
+  sha256: sha256Schema,
+  encrypted: v.boolean(),
+  updatedAt: integerSchema,
+});
+
+export const matterListSchema = v.object({
+  matters: v.array(serverMatterSchema),
 });
 
 /** Records are validated one by one where they are merged, so that a malformed one fails alone. */
-export const syncResponseSchema = z.object({
-  results: z.array(z.looseObject({id: z.string(), status: z.string()})),
-  records: z.array(z.unknown()),
-  revision: z.int(),
-  hasMore: z.boolean(),
+export const syncResponseSchema = v.object({
+  results: v.array(v.looseObject({id: v.string(), status: v.string()})),
+  records: v.array(v.unknown()),
+  revision: integerSchema,
+  hasMore: v.boolean(),
 });
 
-export const announcementSchema = z.object({revision: z.int()});
+export const announcementSchema = v.object({revision: integerSchema});

@@ -1,5 +1,12 @@
 import {v5 as createUuidV5} from 'uuid';
-import {z} from 'zod';
+import * as v from 'valibot';
+import {
+  createIntegerSchema,
+  fractionSchema,
+  rectSchema,
+  sha256Schema,
+  uuidSchema,
+} from '../schemas.js';
 
 /**
  * @typedef {{rects: object[]} | {width: number, points: number[][]}} MarkupPath Lines of text, or
@@ -13,46 +20,39 @@ export const MAX_STROKE_POINT_COUNT = 6000;
 export const MAX_HIGHLIGHT_RECT_COUNT = 1000;
 export const MAX_NOTE_LENGTH = 20000;
 
-const fractionSchema = z.number().min(0).max(1);
-
-const rectsPathSchema = z.object({
-  rects: z
-    .array(
-      z.object({
-        x: fractionSchema,
-        y: fractionSchema,
-        width: fractionSchema,
-        height: fractionSchema,
-      }),
-    )
-    .min(1)
-    .max(MAX_HIGHLIGHT_RECT_COUNT),
+const rectsPathSchema = v.object({
+  rects: v.pipe(
+    v.array(rectSchema),
+    v.nonEmpty(),
+    v.maxLength(MAX_HIGHLIGHT_RECT_COUNT),
+  ),
 });
 
-const pointsPathSchema = z.object({
-  width: fractionSchema.positive(),
-  points: z
-    .array(z.tuple([fractionSchema, fractionSchema, fractionSchema]))
-    .min(1)
-    .max(MAX_STROKE_POINT_COUNT),
+const pointsPathSchema = v.object({
+  width: v.pipe(fractionSchema, v.gtValue(0)),
+  points: v.pipe(
+    v.array(v.strictTuple([fractionSchema, fractionSchema, fractionSchema])),
+    v.nonEmpty(),
+    v.maxLength(MAX_STROKE_POINT_COUNT),
+  ),
 });
 
 /** A marking without the `id`, `authorId` and `updatedAt` of its sync record. */
-export const markupContentSchema = z.object({
-  exhibitId: z.uuid(),
-  documentSha256: z.string().regex(/^[0-9a-f]{64}$/),
-  page: z.int().positive(),
-  kind: z.enum(['highlight', 'ink']),
-  path: z.union([rectsPathSchema, pointsPathSchema]),
-  colour: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
-  visibility: z.enum(Visibility),
-  createdAt: z.int().nonnegative(),
+export const markupContentSchema = v.object({
+  exhibitId: uuidSchema,
+  documentSha256: sha256Schema,
+  page: createIntegerSchema(1),
+  kind: v.picklist(['highlight', 'ink']),
+  path: v.union([rectsPathSchema, pointsPathSchema]),
+  colour: v.pipe(v.string(), v.regex(/^#[0-9A-Fa-f]{6}$/)),
+  visibility: v.enum(Visibility),
+  createdAt: createIntegerSchema(0),
 });
 
 /** A note without the fields of its sync record. A cleared note has an empty `body`. */
-export const noteContentSchema = z.object({
-  exhibitId: z.uuid(),
-  body: z.string().max(MAX_NOTE_LENGTH),
+export const noteContentSchema = v.object({
+  exhibitId: uuidSchema,
+  body: v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH)),
 });
 
 /** Derives the id on which all tablets of one author agree. */

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {roundFraction} from '../pageFraction.js';
 import {
   getNoteId,
@@ -56,13 +57,13 @@ test.each([
     },
   ],
 ])('the longest %s fits an encrypted sync payload', (_, path) => {
-  const content = markupContentSchema.parse({...MARKUP, path});
+  const content = v.parse(markupContentSchema, {...MARKUP, path});
 
   expect(getEncryptedBase64Length(content)).toBeLessThan(MAX_PAYLOAD_BYTES);
 });
 
 test('the longest note fits an encrypted sync payload', () => {
-  const content = noteContentSchema.parse({
+  const content = v.parse(noteContentSchema, {
     exhibitId: EXHIBIT_ID,
     body: '\u0001'.repeat(MAX_NOTE_LENGTH),
   });
@@ -76,9 +77,9 @@ test.each([
   ['a color that is not hexadecimal', {colour: 'url(#a)'}],
   ['an unknown visibility', {visibility: 'public'}],
 ])('a marking with %s is invalid', (_, changes) => {
-  expect(markupContentSchema.safeParse({...MARKUP, ...changes}).success).toBe(
-    false,
-  );
+  expect(
+    v.safeParse(markupContentSchema, {...MARKUP, ...changes}).success,
+  ).toBe(false);
 });
 
 test('each author has one note id for an exhibit', () => {

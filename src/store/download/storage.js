@@ -6,6 +6,7 @@
  *   partial       a prefix of the bundle
  *   bundle        the whole bundle, with its hash verified
  */
+import * as v from 'valibot';
 import {serverMatterSchema} from 'http/responseSchemas';
 
 const getDownloadsDirectory = workspace => `${workspace.directory}/downloads`;
@@ -33,7 +34,7 @@ async function readListing(fileSystem, path) {
   }
   const text = await fileSystem.readText(path);
   try {
-    return serverMatterSchema.parse(JSON.parse(text));
+    return v.parse(serverMatterSchema, JSON.parse(text));
   } catch {
     return null;
   }

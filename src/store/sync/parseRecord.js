@@ -1,40 +1,42 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 import {RecordKind} from 'database/syncRepository';
 import {
   getNoteId,
   markupContentSchema,
   noteContentSchema,
 } from 'domain/markup/content';
+import {createIntegerSchema, serverIdSchema} from 'domain/schemas';
 
 // The last instant that Date can represent.
-const timestampSchema = z.int().min(0).max(8.64e15);
+const timestampSchema = v.pipe(createIntegerSchema(0), v.maxValue(8.64e15));
 
-const recordSchema = z.object({
-  id: z.guid(),
-  kind: z.enum(RecordKind),
-  authorId: z.guid(),
-  authorEmail: z.string(),
+const recordSchema = v.object({
+  id: serverIdSchema,
+  kind: v.enum(RecordKind),
+  authorId: serverIdSchema,
+  authorEmail: v.string(),
   updatedAt: timestampSchema,
-  deleted: z.boolean(),
-  payload: z.string().nullable(),
+  deleted: v.boolean(),
+  payload: v.nullable(v.string()),
 });
 
 // A stroke's outline is computed in units of its width, so a smaller one can overflow.
 const MIN_STROKE_WIDTH = 1e-5;
 
-const receivedMarkupSchema = markupContentSchema
-  .extend({createdAt: timestampSchema})
-  .refine(({path}) => path.rects || path.width >= MIN_STROKE_WIDTH);
+const receivedMarkupSchema = v.pipe(
+  v.object({...markupContentSchema.entries, createdAt: timestampSchema}),
+  v.check(({path}) => 'rects' in path || path.width >= MIN_STROKE_WIDTH),
+);
 
 function parseMarkupContent(record, codec) {
   return record.deleted
     ? null
-    : receivedMarkupSchema.parse(codec.decode(record));
+    : v.parse(receivedMarkupSchema, codec.decode(record));
 }
 
 /** A note has no tombstone, and its id is derived from its author, so it cannot replace another's. */
 function parseNoteContent(record, codec) {
-  const content = noteContentSchema.parse(codec.decode(record));
+  const content = v.parse(noteContentSchema, codec.decode(record));
   if (record.id !== getNoteId(content.exhibitId, record.authorId)) {
     throw new Error(`note ${record.id} is not of author ${record.authorId}`);
   }
@@ -44,7 +46,7 @@ function parseNoteContent(record, codec) {
 /** Returns a record of the server with its `content` (null for a tombstone), or null if it is malformed. */
 export function parseRecord(value, codec) {
   try {
-    const record = recordSchema.parse(value);
+    const record = v.parse(recordSchema, value);
     const parseContent =
       record.kind === RecordKind.NOTE ? parseNoteContent : parseMarkupContent;
     return {...record, content: parseContent(record, codec)};
