@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {rmSync} from 'node:fs';
+import {rmSync, writeFileSync} from 'node:fs';
 import {mkdir, open, rename} from 'node:fs/promises';
 import path from 'node:path';
 
@@ -16,19 +16,36 @@ export async function runWithTemporaryPath(temporaryPath, operation) {
   }
 }
 
+/** Flushes to disk while later `chunks` are produced, so that the last flush has little to do. */
+async function writeChunks(file, chunks) {
+  let isFlushing = false;
+  let flushResult;
+  for await (const chunk of chunks) {
+    writeFileSync(file.fd, chunk);
+    if (!isFlushing) {
+      await flushResult;
+      isFlushing = true;
+      flushResult = file.datasync();
+      // A failure is thrown where `flushResult` is awaited.
+      flushResult.catch(() => {}).then(() => (isFlushing = false));
+    }
+  }
+  await flushResult;
+  await file.sync();
+}
+
 /**
- * Writes `data` (text, bytes or an async iterable of bytes) to a temporary file and renames it,
- * so that `filePath` holds either its previous content or all of `data`.
+ * Writes `chunks` (an iterable or async iterable of text or bytes) to a temporary file and renames
+ * it, so that `filePath` holds either its previous content or all of `chunks`.
  */
-export async function writeFileAtomically(filePath, data) {
+export async function writeFileAtomically(filePath, chunks) {
   const directory = path.dirname(filePath);
   const temporaryPath = path.join(directory, `.${randomUUID()}.tmp`);
   await mkdir(directory, {recursive: true});
   await runWithTemporaryPath(temporaryPath, async () => {
     const file = await open(temporaryPath, 'wx');
     try {
-      await file.writeFile(data);
-      await file.sync();
+      await writeChunks(file, chunks);
     } finally {
       await file.close();
     }
@@ -37,5 +54,5 @@ export async function writeFileAtomically(filePath, data) {
 }
 
 export function writeJsonFile(filePath, value) {
-  return writeFileAtomically(filePath, `${JSON.stringify(value, null, 2)}\n`);
+  return writeFileAtomically(filePath, [`${JSON.stringify(value, null, 2)}\n`]);
 }

@@ -1,6 +1,9 @@
 import {on} from 'node:events';
+import {Readable} from 'node:stream';
 import {Worker} from 'node:worker_threads';
 import {getTransferList} from './transferList.js';
+
+const MAX_PENDING_BATCH_COUNT = 4;
 
 /** Runs `encodeZip` for one archive in a worker thread, which starts loading at once. */
 export class ZipThread {
@@ -9,36 +12,30 @@ export class ZipThread {
     this.worker = new Worker(new URL('./zipWorker.js', import.meta.url), {
       execArgv: [],
     });
-    this.messages = on(this.worker, 'message');
+    this.replies = on(this.worker, 'message');
   }
 
-  /** Returns the next reply, or throws the error that ended the worker. */
-  async receiveChunk() {
-    const {value} = await this.messages.next();
+  /** Returns the worker's reply to `message`, or throws the error that ended the worker. */
+  async requestChunk(message, transferList) {
+    this.worker.postMessage(message, transferList);
+    const {value} = await this.replies.next();
     return value[0];
   }
 
   /**
-   * Reads one batch ahead of the worker, so that both threads work and memory stays bounded.
+   * Reads a few batches ahead of the worker, so that both threads work and memory stays bounded.
    * Each entry's `content` is transferred, so the caller must not use it afterwards.
    */
   async *encodeZip(batches) {
-    let hasPendingChunk = false;
-    for await (const batch of batches) {
-      this.worker.postMessage(
-        batch,
-        getTransferList(batch.map(entry => entry.content)),
-      );
-      if (hasPendingChunk) {
-        yield await this.receiveChunk();
-      }
-      hasPendingChunk = true;
-    }
-    this.worker.postMessage(null);
-    if (hasPendingChunk) {
-      yield await this.receiveChunk();
-    }
-    yield await this.receiveChunk();
+    yield* Readable.from(batches, {highWaterMark: 1}).map(
+      batch =>
+        this.requestChunk(
+          batch,
+          getTransferList(batch.map(entry => entry.content)),
+        ),
+      {concurrency: MAX_PENDING_BATCH_COUNT},
+    );
+    yield await this.requestChunk(null);
   }
 
   destroy() {
