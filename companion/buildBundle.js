@@ -123,7 +123,7 @@ function assembleRevision({previousMatter, documents, cache}, report) {
 }
 
 async function readInput(options, report) {
-  const {directory, outputPath, indexPath, dateOrder, getPassphrase} = options;
+  const {directory, outputPath, getPassphrase} = options;
   if (path.extname(outputPath) !== '.adduce') {
     throw new InputError(
       `The bundle's name must end in ".adduce", unlike "${outputPath}".`,
@@ -137,7 +137,7 @@ async function readInput(options, report) {
     throw new InputError('This matter is encrypted and needs a passphrase.');
   }
   const sources = await readSource(
-    {files, indexPath, dateOrder, prefixes: getPrefixes(matter)},
+    {...options, files, prefixes: getPrefixes(matter)},
     report,
   );
   checkSize(sources, report);

@@ -11,6 +11,12 @@ export class Report {
   /** The manifest of the bundle, or null if none was written. */
   manifest = null;
   ocrPageCount = 0;
+
+  addFindings({errors, warnings, notices}) {
+    this.errors.push(...errors);
+    this.warnings.push(...warnings);
+    this.notices.push(...notices);
+  }
 }
 
 // These formats avoid `Intl`, whose first use loads locale data and delays every run.

@@ -8,7 +8,7 @@ import {
 } from '../../src/domain/label.js';
 import {BUNDLE_LIMITS} from '../../src/domain/manifest.js';
 import {findIndexFile} from '../index/findIndex.js';
-import {readIndex} from '../index/readIndex.js';
+import {readCachedIndex} from '../index/indexCache.js';
 import {formatRanges} from '../report.js';
 import {matchExhibits} from './matchExhibits.js';
 import {resolveDates} from './resolveDates.js';
@@ -76,13 +76,14 @@ function getTitle({label, row, file}, report) {
  * exhibits in label order, then the briefs, which have no `label`.
  */
 export async function readSource(
-  {files, indexPath, dateOrder, prefixes},
+  {files, indexPath, dateOrder, prefixes, cacheDirectory},
   report,
 ) {
   const indexFile = indexPath
     ? {path: indexPath, name: path.basename(indexPath)}
     : findIndexFile(files);
-  const rows = indexFile && (await readIndex(indexFile, report));
+  const rows =
+    indexFile && (await readCachedIndex(indexFile, cacheDirectory, report));
   if (!indexFile) {
     report.notices.push(
       'There is no index, so titles and dates come from the file names.',

@@ -1,3 +1,4 @@
+import {createTemporaryDirectory} from '../../dev/testing/cleanup';
 import {createMatterDirectory} from '../../dev/testing/matterDirectory';
 import {Report} from '../report.js';
 import {listFiles} from './listFiles.js';
@@ -10,7 +11,15 @@ async function read(fileNames, indexLines, options) {
   });
   const report = new Report();
   const files = listFiles(directory, report);
-  const documents = await readSource({files, prefixes: [], ...options}, report);
+  const documents = await readSource(
+    {
+      files,
+      prefixes: [],
+      cacheDirectory: createTemporaryDirectory(),
+      ...options,
+    },
+    report,
+  );
   return {
     documents: documents.map(({file, ...document}) => ({
       ...document,
