@@ -1,4 +1,5 @@
-import {configure} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,3 +15,6 @@ jest.mock('react-native-worklets', () => ({
 
 // The first render of a file loads React Native's lazy modules, which takes seconds on a cold cache.
 configure({asyncUtilTimeout: 15000});
+
+// react-query updates components from a timer, which is outside every `act` of the test.
+notifyManager.setNotifyFunction(act);
