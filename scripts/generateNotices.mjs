@@ -1,17 +1,12 @@
-// Writes the open-source notices of Settings from the production packages in package-lock.json.
-import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
+// Writes the open-source notices of Settings: the npm packages that ship, and the native libraries.
+import {readdirSync, writeFileSync} from 'node:fs';
+import {readJson, readText} from './checkNative/project.mjs';
+import {NATIVE_LIBRARIES} from './generateNotices/nativeLibraries.mjs';
+import {listShippedPackages} from './generateNotices/shippedPackages.mjs';
 
-const PROJECT_URL = new URL('../', import.meta.url);
 const OUTPUT_PATH = 'src/assets/notices.json';
+const LICENCE_DIRECTORY = 'scripts/generateNotices/licences';
 const LICENCE_FILE_NAME = /^(licen[cs]e|copying|notice)/i;
-const FONT = {
-  name: 'Poppins',
-  licence: 'OFL-1.1',
-  path: 'src/assets/fonts/OFL.txt',
-};
-
-const resolvePath = path => new URL(path, PROJECT_URL);
-const readText = path => readFileSync(resolvePath(path), 'utf8');
 
 /** Joins the hard-wrapped lines of each paragraph, so that the text reflows on a tablet. */
 const readParagraphs = path =>
@@ -21,26 +16,23 @@ const readParagraphs = path =>
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
     .join('\n\n');
 
-function readLicenceText(directory) {
-  return readdirSync(resolvePath(directory), {withFileTypes: true})
-    .filter(entry => entry.isFile() && LICENCE_FILE_NAME.test(entry.name))
-    .map(entry => readParagraphs(`${directory}/${entry.name}`))
-    .join('\n\n');
+function describePackage(directory) {
+  return {
+    name: directory.split('node_modules/').at(-1),
+    licence: readJson(`${directory}/package.json`).license ?? 'See text',
+    text: readdirSync(directory, {withFileTypes: true})
+      .filter(entry => entry.isFile() && LICENCE_FILE_NAME.test(entry.name))
+      .map(entry => readParagraphs(`${directory}/${entry.name}`))
+      .join('\n\n'),
+  };
 }
 
-/** Optional packages are binaries for the build machine, which differ from one machine to the next. */
-function listProductionPackages() {
-  const {packages} = JSON.parse(readText('package-lock.json'));
-  return Object.entries(packages)
-    .filter(
-      ([directory, {dev, optional, devOptional}]) =>
-        directory && !dev && !optional && !devOptional,
-    )
-    .map(([directory, {license}]) => ({
-      name: directory.split('node_modules/').at(-1),
-      licence: license ?? 'See text',
-      text: readLicenceText(directory),
-    }));
+function describeNativeLibrary({name, licence, notice, path, text}) {
+  if (text) {
+    return {name, licence, text};
+  }
+  const terms = readParagraphs(path ?? `${LICENCE_DIRECTORY}/${licence}.txt`);
+  return {name, licence, text: notice ? `${notice}\n\n${terms}` : terms};
 }
 
 function buildNotices(packages) {
@@ -56,12 +48,9 @@ function buildNotices(packages) {
 
 const notices = buildNotices(
   [
-    ...listProductionPackages(),
-    {...FONT, text: readParagraphs(FONT.path)},
+    ...NATIVE_LIBRARIES.map(describeNativeLibrary),
+    ...(await listShippedPackages()).map(describePackage),
   ].sort((first, second) => first.name.localeCompare(second.name, 'en')),
 );
-writeFileSync(
-  resolvePath(OUTPUT_PATH),
-  `${JSON.stringify(notices, null, 1)}\n`,
-);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(notices, null, 1)}\n`);
 console.log(`Wrote ${notices.packages.length} notices to ${OUTPUT_PATH}`);

@@ -1,3 +1,4 @@
+import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {
   OUTPUT_DIRECTORY,
@@ -36,7 +37,9 @@ function compileBundle(bundlePath) {
   ]);
 }
 
-async function checkBundle(platform) {
+/** Writes the release bundle of `platform`. Resolves to its path and the paths of its modules. */
+export async function buildBundle(platform) {
+  await mkdir(OUTPUT_DIRECTORY, {recursive: true});
   const bundlePath = path.join(OUTPUT_DIRECTORY, `index.${platform}.bundle`);
   await runReactNative(
     'bundle',
@@ -47,9 +50,17 @@ async function checkBundle(platform) {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
+  const {sources} = readJson(`${bundlePath}.map`);
+  return {
+    bundlePath,
+    sourcePaths: sources.map(source => path.relative('.', source)),
+  };
+}
+
+async function checkBundle(platform) {
+  const {bundlePath, sourcePaths} = await buildBundle(platform);
   await compileBundle(bundlePath);
-  return readJson(`${bundlePath}.map`)
-    .sources.map(source => path.relative('.', source))
+  return sourcePaths
     .filter(source => DEVELOPMENT_FILE.test(source))
     .map(source => `the ${platform} release bundle contains ${source}`);
 }
