@@ -1,3 +1,6 @@
+import {roundFraction, roundRect} from '../../src/domain/pageFraction.js';
+
+const DECIMAL_COUNT = 4;
 const HIGHLIGHT_COLOR = '#FFE14D';
 const INK_COLOR = '#D41F2C';
 const INK_WIDTH = 0.003;
@@ -60,18 +63,15 @@ const STOPS = [
   ['C-45', 1, 'Finish on the nameplate.'],
 ];
 
-function roundFraction(value) {
-  return Number(value.toFixed(4));
-}
-
 /** Converts edges in points to a rect in page fractions. */
 function createRect(layout, {left, top, right, bottom}) {
-  return {
-    x: roundFraction(left / layout.width),
-    y: roundFraction(top / layout.height),
-    width: roundFraction((right - left) / layout.width),
-    height: roundFraction((bottom - top) / layout.height),
+  const rect = {
+    x: left / layout.width,
+    y: top / layout.height,
+    width: (right - left) / layout.width,
+    height: (bottom - top) / layout.height,
   };
+  return roundRect(rect, DECIMAL_COUNT);
 }
 
 /** Returns the edges, in points, of each line of `phrase`. */
@@ -119,7 +119,9 @@ function createInkPath(layout, shape, line) {
     const progress = index / (STROKE_POINT_COUNT - 1);
     const [x, y] = INK_SHAPES[shape](line, progress);
     const pressure = 0.4 + 0.2 * Math.sin(progress * Math.PI);
-    return [x / layout.width, y / layout.height, pressure].map(roundFraction);
+    return [x / layout.width, y / layout.height, pressure].map(value =>
+      roundFraction(value, DECIMAL_COUNT),
+    );
   });
   return {width: INK_WIDTH, points};
 }

@@ -1,3 +1,4 @@
+import {encodeText} from 'domain/encodeText';
 import {ApiError} from 'http/apiError';
 
 const MAX_REQUEST_RECORDS = 200;
@@ -6,7 +7,7 @@ const MAX_PAYLOAD_BYTES = 256 * 2 ** 10;
 const MAX_PAGE_RECORDS = 500;
 const MAX_PAGE_BYTES = 2 * 2 ** 20;
 
-const countBytes = text => new TextEncoder().encode(text ?? '').length;
+const countBytes = text => encodeText(text ?? '').length;
 
 /**
  * Returns whether `candidate` replaces `stored`, two versions of one sync record. The rules are

@@ -1,8 +1,8 @@
+import {encodeText} from 'domain/encodeText';
 import {ErrorCode} from 'services/errorCodes';
 
 const decodeHex = text => Uint8Array.from(Buffer.from(text, 'hex'));
 const encodeHex = bytes => Buffer.from(bytes).toString('hex');
-const encodeText = text => new TextEncoder().encode(text);
 
 const KEY = new Uint8Array(32).fill(1);
 const NONCE = new Uint8Array(12).fill(2);

@@ -1,3 +1,4 @@
+import {encodeText} from 'domain/encodeText';
 import {ErrorCode} from 'services/errorCodes';
 
 const SHA256_OF_ABC =
@@ -8,7 +9,6 @@ export function describeFileSystemContract(createFileSystem) {
   describe('fileSystem contract', () => {
     let fileSystem;
     const getPath = name => `${fileSystem.dataDirectory}/${name}`;
-    const encodeText = text => new TextEncoder().encode(text);
     const writeText = (name, text) =>
       fileSystem.writeBytes(getPath(name), encodeText(text));
     const readText = name => fileSystem.readText(getPath(name));

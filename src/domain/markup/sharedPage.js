@@ -1,10 +1,10 @@
 import {
   BlendMode,
+  colorString,
   degrees,
   LineCapStyle,
   LineJoinStyle,
   PDFDocument,
-  rgb,
   setLineJoin,
 } from '@cantoo/pdf-lib';
 
@@ -47,15 +47,9 @@ export function filterSharedMarkups(markups, scope, userId) {
   return markups.filter(predicates[scope]);
 }
 
-function parseColor(hex) {
-  return rgb(
-    ...hex.match(/[0-9a-f]{2}/gi).map(channel => parseInt(channel, 16) / 255),
-  );
-}
-
 function drawMarkup(pdfPage, markup, pageSize) {
   const {d, lineWidth} = getMarkupShape(markup, pageSize);
-  const color = parseColor(markup.colour);
+  const color = colorString(markup.colour).rgb;
   const paint = lineWidth
     ? {
         borderColor: color,

@@ -7,6 +7,7 @@
  *   bundle        the whole bundle, with its hash verified
  */
 import * as v from 'valibot';
+import {encodeText} from 'domain/encodeText';
 import {serverMatterSchema} from 'http/responseSchemas';
 
 const getDownloadsDirectory = workspace => `${workspace.directory}/downloads`;
@@ -87,7 +88,7 @@ export async function prepareDownload(context, serverMatter) {
   await fileSystem.makeDirectory(paths.directory);
   await fileSystem.writeBytes(
     paths.listing,
-    new TextEncoder().encode(JSON.stringify(serverMatter)),
+    encodeText(JSON.stringify(serverMatter)),
   );
   return {serverMatter, receivedBytes: 0, isComplete: false};
 }

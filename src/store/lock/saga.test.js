@@ -8,6 +8,7 @@ import {
   selectDeletion,
   selectMatters,
 } from 'store/matters/slice';
+import {DISPLAY} from 'store/presentation/testing/presenter';
 import {selectToast, toastCleared, toastShown} from 'store/toast/slice';
 import {selectWorkspace} from 'store/workspace/slice';
 import {importSample} from '../../../dev/testing/importSample';
@@ -178,9 +179,7 @@ describe('an open matter with a lock', () => {
 });
 
 test('hides the app in the app switcher while a display is connected', () => {
-  testStore.store.dispatch(
-    displayChanged({name: 'HDMI', width: 1920, height: 1080, scale: 1}),
-  );
+  testStore.store.dispatch(displayChanged(DISPLAY));
 
   expect(testStore.services.appSwitcherOverlay.getIsEnabled()).toBe(true);
 });

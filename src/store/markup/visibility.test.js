@@ -5,6 +5,7 @@ import {
   presentationStarted,
   revealRequested,
 } from 'store/presentation/slice';
+import {DISPLAY} from 'store/presentation/testing/presenter';
 import {teamChangesReceived} from 'store/sync/actions';
 import {
   addStroke,
@@ -27,9 +28,7 @@ beforeEach(async () => {
 });
 
 function startPresenting(mode = 'display') {
-  app.dispatch(
-    displayChanged({name: 'HDMI', width: 1920, height: 1080, scale: 1}),
-  );
+  app.dispatch(displayChanged(DISPLAY));
   app.dispatch(presentationStarted(mode));
 }
 

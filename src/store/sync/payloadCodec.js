@@ -1,3 +1,4 @@
+import {encodeText} from 'domain/encodeText';
 import {getSyncKeyName} from 'domain/secretNames';
 import {SyncError, SyncErrorCode} from './errors';
 
@@ -11,8 +12,6 @@ import {SyncError, SyncErrorCode} from './errors';
 const KEY_LENGTH = 32;
 const KEY_ID_LENGTH = 8;
 const NONCE_LENGTH = 12;
-
-const encodeText = text => new TextEncoder().encode(text);
 
 const plainCodec = {
   keyId: null,

@@ -1,4 +1,5 @@
 /** Decrypts the age v1 format (https://c2sp.org/age) with a passphrase, a block at a time. */
+import {encodeText} from 'domain/encodeText';
 import {ErrorCode} from 'services/errorCodes';
 import {ImportError, ImportErrorCode, throwIfDeclined} from './errors';
 import {startStep} from './progress';
@@ -18,8 +19,6 @@ const PAYLOAD_SALT_LENGTH = 16;
 const TAG_LENGTH = 16;
 const CHUNK_LENGTH = 64 * 1024 + TAG_LENGTH;
 const CHUNKS_PER_BLOCK = 32;
-
-const encodeText = text => new TextEncoder().encode(text);
 
 async function readHeaderText(fileSystem, path) {
   const bytes = await fileSystem.readBytes(path, 0, MAX_HEADER_LENGTH);
