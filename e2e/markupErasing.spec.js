@@ -17,24 +17,29 @@ test.beforeEach(({app, demoBundles}) =>
   openWithTool(app, demoBundles.editable, 'Pen'),
 );
 
-test('the eraser deletes only the stroke it touches, and undo and redo reverse it', async ({
-  app,
-  page,
-}) => {
-  await drawLine(app);
-  await drawLine(app, [
-    {x: 0.2, y: 0.7},
-    {x: 0.7, y: 0.7},
-  ]);
-  await selectTool(page, 'Eraser');
+test.describe('the eraser', () => {
+  test.beforeEach(async ({app, page}) => {
+    await drawLine(app);
+    await drawLine(app, [
+      {x: 0.2, y: 0.7},
+      {x: 0.7, y: 0.7},
+    ]);
+    await selectTool(page, 'Eraser');
+    await drawLine(app, CROSSING_LINE);
+    await expect(getMarkupShapes(page)).toHaveCount(1);
+  });
 
-  await drawLine(app, CROSSING_LINE);
-  await expect(getMarkupShapes(page)).toHaveCount(1);
-  await getToolbarButton(page, 'Undo').click();
-  await expect(getMarkupShapes(page)).toHaveCount(2);
-  await getToolbarButton(page, 'Redo').click();
+  test('deletes only the stroke that it touches', async ({app}) => {
+    expect((await getOnlyMarkup(app)).path.points[0][1]).toBeCloseTo(0.7, 2);
+  });
 
-  expect((await getOnlyMarkup(app)).path.points[0][1]).toBeCloseTo(0.7, 2);
+  test('can be undone and redone', async ({page}) => {
+    await getToolbarButton(page, 'Undo').click();
+    await expect(getMarkupShapes(page)).toHaveCount(2);
+
+    await getToolbarButton(page, 'Redo').click();
+    await expect(getMarkupShapes(page)).toHaveCount(1);
+  });
 });
 
 test('Clear page offers Undo', async ({app, page}) => {

@@ -6,6 +6,15 @@ jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
 }));
 
+/** Returns what a subscriber receives: the initial value, then the reports of NetInfo's `states`. */
+function listReports(states) {
+  const listener = jest.fn();
+  createNetwork().subscribe(listener);
+  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+  states.forEach(isConnected => emitState({isConnected}));
+  return listener.mock.calls.flat();
+}
+
 test('turns off the reachability probe', () => {
   createNetwork();
 
@@ -14,14 +23,14 @@ test('turns off the reachability probe', () => {
   );
 });
 
-test('reports only changes, and counts an unknown state as connected', () => {
-  const listener = jest.fn();
-  createNetwork().subscribe(listener);
-  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+test('reports only changes', () => {
+  expect(listReports([true, true, false, false, true])).toEqual([
+    true,
+    false,
+    true,
+  ]);
+});
 
-  [null, true, false, false, true].forEach(isConnected =>
-    emitState({isConnected}),
-  );
-
-  expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+test('counts an unknown state as connected', () => {
+  expect(listReports([false, null])).toEqual([true, false, true]);
 });

@@ -53,20 +53,36 @@ beforeEach(async () => {
   addStroke(app, {visibility: 'tribunal'});
 });
 
-test('shares one page at its true size, as a 300 dpi image', async () => {
+test('shares a PDF named after the page', async () => {
   openShare();
 
-  const {path, mimeType, bytes} = await confirmShare();
+  expect(await confirmShare()).toMatchObject({
+    path: expect.stringMatching(/\/Exhibit C-41 p3\.pdf$/),
+    mimeType: 'application/pdf',
+  });
+});
 
-  const [pdfPage, ...otherPages] = (await PDFDocument.load(bytes)).getPages();
+test('shares one page at its true size', async () => {
+  openShare();
+
+  const {bytes} = await confirmShare();
+
+  const pdfPages = (await PDFDocument.load(bytes)).getPages();
+  expect(pdfPages.map(pdfPage => Math.round(pdfPage.getWidth()))).toEqual([
+    595,
+  ]);
+});
+
+test('shares the page as a 300 dpi image', async () => {
+  openShare();
+
+  const {bytes} = await confirmShare();
+
+  const pdfPage = (await PDFDocument.load(bytes)).getPage(0);
   const images = pdfPage.node.Resources().lookup(PDFName.of('XObject'));
   const imageWidths = images
     .keys()
     .map(key => images.lookup(key).dict.get(PDFName.of('Width')).asNumber());
-  expect(path).toMatch(/\/Exhibit C-41 p3\.pdf$/);
-  expect(mimeType).toBe('application/pdf');
-  expect(otherPages).toEqual([]);
-  expect(pdfPage.getWidth()).toBeCloseTo(595, 0);
   expect(
     imageWidths.map(width => Math.round((width / pdfPage.getWidth()) * 72)),
   ).toEqual([300]);
