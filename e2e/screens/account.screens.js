@@ -91,7 +91,7 @@ test('settings', async ({app, page, capture, demoBundles}) => {
 
   await pressButton(page, 'Open-source notices');
   await capture('notices');
-  await page.getByRole('button', {name: /^@babel\/core/}).click();
+  await page.getByRole('button', {name: /^@babel\/runtime/}).click();
   await capture('notice-text');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back to Settings');
