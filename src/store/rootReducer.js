@@ -20,6 +20,7 @@ import notes from './notes/slice';
 import ocr from './ocr/slice';
 import pageWords from './pageWords/slice';
 import pendingWrites from './pendingWrites/slice';
+import {cancelPendingPage} from './presentation/cancelPendingPage';
 import {followViewer} from './presentation/followViewer';
 import presentation from './presentation/slice';
 import search from './search/slice';
@@ -99,5 +100,5 @@ function discardEndedState(state, action) {
 
 export function rootReducer(state, action) {
   const nextState = combinedReducer(discardEndedState(state, action), action);
-  return followViewer(state, nextState, action);
+  return cancelPendingPage(state, followViewer(state, nextState, action));
 }

@@ -41,9 +41,7 @@ export function DisplayOutput() {
           frame={output.frame}
           onCleared={() => dispatch(displayCleared())}
           onError={handleError}
-          onShown={({exhibitId, page}) =>
-            dispatch(pageShown({exhibitId, page}))
-          }
+          onShown={frame => dispatch(pageShown(frame))}
           pageCache={pageCache}
         />
       ),

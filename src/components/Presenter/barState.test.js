@@ -1,15 +1,11 @@
-import {presentRequested} from 'store/presentation/slice';
-import {DISPLAY} from 'store/presentation/testing/presenter';
-import {pageShown} from 'store/shownPages/slice';
-import {selectLocation} from 'store/viewer/selectors';
+import {holdStarted, presentRequested} from 'store/presentation/slice';
+import {DISPLAY, reportFrameDrawn} from 'store/presentation/testing/presenter';
 import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
 import {selectBarState} from './barState';
 
 let app;
 
 const getMessage = () => app.select(selectBarState).message;
-const reportOpenPageShown = () =>
-  app.dispatch(pageShown(app.select(selectLocation)));
 
 beforeEach(async () => {
   app = await openDemoMatter();
@@ -23,15 +19,30 @@ test('reports a blank screen until the first page is drawn', () => {
 });
 
 test('names a page once it is drawn', () => {
-  reportOpenPageShown();
+  reportFrameDrawn(app);
 
   expect(getMessage()).toBe('The tribunal sees C-41, page 3');
 });
 
 test('names the previous page until the next one is drawn', () => {
-  reportOpenPageShown();
+  reportFrameDrawn(app);
 
   app.openPage('C-12', 4);
 
   expect(getMessage()).toBe('Loading. The tribunal sees C-41, page 3');
+});
+
+test('names the drawn page when Hold interrupts the next one', () => {
+  reportFrameDrawn(app);
+  app.openPage('C-12', 4);
+
+  app.dispatch(holdStarted());
+
+  expect(getMessage()).toBe('On hold. The tribunal sees C-41, page 3');
+});
+
+test('reports a blank screen when Hold interrupts the first page', () => {
+  app.dispatch(holdStarted());
+
+  expect(getMessage()).toBe('The tribunal sees a blank screen');
 });

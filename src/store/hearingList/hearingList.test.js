@@ -10,7 +10,7 @@ import {
   writeRetryRequested,
 } from 'store/pendingWrites/slice';
 import {selectPresentationFrame} from 'store/presentation/selectors';
-import {DISPLAY} from 'store/presentation/testing/presenter';
+import {DISPLAY, reportFrameDrawn} from 'store/presentation/testing/presenter';
 import {selectToast} from 'store/toast/slice';
 import {selectLocation, selectRegion} from 'store/viewer/selectors';
 import {regionChanged} from 'store/viewer/slice';
@@ -195,6 +195,7 @@ test('the next stop does not reach the display if its exhibit is withdrawn', asy
   app.dispatch(matterRefreshed({...contents, exhibits}));
   app.services.externalDisplay.connect(DISPLAY);
   app.dispatch(presentFromStopRequested(getStopId(2)));
+  reportFrameDrawn(app);
 
   app.dispatch(stopStepRequested(1));
 

@@ -15,7 +15,12 @@ import {
   presentRequested,
   revealRequested,
 } from './slice';
-import {DISPLAY, drawStroke, receiveColleagueStroke} from './testing/presenter';
+import {
+  DISPLAY,
+  drawStroke,
+  receiveColleagueStroke,
+  reportFrameDrawn,
+} from './testing/presenter';
 
 const NOTE = 'privileged advice';
 const LIVE_CAUSES = ['GO_TO', 'PAGE_TURN', 'EXHIBIT_LIST', 'CITATION'];
@@ -187,6 +192,7 @@ test('the display holds no note, hidden marking or page that the presenter did n
         const model = createModel(await openDemoMatter());
         for (const step of steps) {
           await model.steps[step.name](step);
+          reportFrameDrawn(model.app);
           expectPermittedFrame(model);
         }
         model.app.stop();

@@ -27,7 +27,12 @@ import {
   presentRequested,
   revealRequested,
 } from './slice';
-import {DISPLAY, drawStroke, receiveColleagueStroke} from './testing/presenter';
+import {
+  DISPLAY,
+  drawStroke,
+  receiveColleagueStroke,
+  reportFrameDrawn,
+} from './testing/presenter';
 
 let app;
 
@@ -82,6 +87,7 @@ describe('while presenting C-41, page 3', () => {
   beforeEach(() => {
     app.services.externalDisplay.connect(DISPLAY);
     app.dispatch(presentRequested());
+    reportFrameDrawn(app);
   });
 
   test.each(['GO_TO', 'STOP', 'EXHIBIT_LIST', 'CITATION'])(
@@ -164,6 +170,7 @@ describe('while presenting C-41, page 3', () => {
 
   test('a revision that replaces the page on the display blanks it', async () => {
     app.openPage('C-43', 1);
+    reportFrameDrawn(app);
 
     await importDemoBundle(app, 'editableRevision2');
     await app.waitForState(state => selectMatter(state).revision === 2);

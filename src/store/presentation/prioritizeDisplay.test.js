@@ -1,9 +1,8 @@
-import {pageShown} from 'store/shownPages/slice';
 import {selectLocation} from 'store/viewer/selectors';
 import {openDemoMatter} from '../../../dev/testing/openDemoMatter';
 import {prioritizeDisplay, MAX_TABLET_DELAY_MS} from './prioritizeDisplay';
 import {presentRequested} from './slice';
-import {DISPLAY} from './testing/presenter';
+import {DISPLAY, reportFrameDrawn} from './testing/presenter';
 
 let app;
 let listener;
@@ -28,14 +27,14 @@ describe('after a page change that reaches the display', () => {
   beforeEach(() => {
     app.services.externalDisplay.connect(DISPLAY);
     app.dispatch(presentRequested());
-    app.dispatch(pageShown(app.select(selectLocation)));
+    reportFrameDrawn(app);
     prioritizeDisplay(app.store).subscribe(listener);
     app.openPage('C-41', 3);
     listener.mockClear();
   });
 
   test('subscribers are notified when the display has drawn the page', () => {
-    app.dispatch(pageShown(app.select(selectLocation)));
+    reportFrameDrawn(app);
 
     expect(listener).toHaveBeenCalledTimes(1);
   });

@@ -1,5 +1,6 @@
 import {createAction, createSlice} from '@reduxjs/toolkit';
 import {displayChanged} from 'store/display/slice';
+import {pageShown} from 'store/shownPages/slice';
 import {pageOpened, regionChanged} from 'store/viewer/slice';
 
 /** Presents the open page, or explains how to connect a display if there is none. */
@@ -14,6 +15,8 @@ const initialState = {
   /** The display keeps `heldFrame`, whatever the Viewer does. */
   isHeld: false,
   heldFrame: null,
+  /** While a page loads or the display is black, the frame that the display drew last. */
+  drawnFrame: null,
   isBlank: false,
   /** Set by a disconnection or a lock. The display stays black until the presenter resumes. */
   isPaused: false,
@@ -37,7 +40,11 @@ const slice = createSlice({
     connectHelpClosed(state) {
       state.isConnectHelpOpen = false;
     },
-    presentationStarted: (state, {payload: mode}) => ({...initialState, mode}),
+    presentationStarted: (state, {payload: mode}) => ({
+      ...initialState,
+      mode,
+      drawnFrame: state.drawnFrame,
+    }),
     presentationStopped: () => initialState,
     /** `followViewer` stores the frame. */
     holdStarted(state) {
@@ -74,6 +81,9 @@ const slice = createSlice({
     builder
       .addCase(displayChanged, (state, {payload: display}) => {
         state.isPaused ||= state.mode === 'display' && !display;
+      })
+      .addCase(pageShown, (state, {payload: frame}) => {
+        state.drawnFrame = frame;
       })
       .addCase(pageOpened, endCallOut)
       .addCase(regionChanged, endCallOut),

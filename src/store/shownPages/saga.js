@@ -16,9 +16,10 @@ function* loadShownPages() {
   );
 }
 
-function* logShownPage({payload}) {
+function* logShownPage({payload: {exhibitId, page}}) {
   yield call(callMatterRepository, insertShownPage, {
-    ...payload,
+    exhibitId,
+    page,
     shownAt: Date.now(),
   });
   if ((yield select(selectOpenSheet)) === 'shownToday') {

@@ -14,8 +14,9 @@ const slice = createSlice({
     shownPagesLoaded(state, {payload: entries}) {
       state.entries = entries;
     },
-    pageShown(state, {payload: visiblePage}) {
-      state.visiblePage = visiblePage;
+    /** The payload is the PresentationFrame that the display has drawn. */
+    pageShown(state, {payload: {exhibitId, page}}) {
+      state.visiblePage = {exhibitId, page};
     },
     displayCleared(state) {
       state.visiblePage = null;

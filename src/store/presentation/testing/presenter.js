@@ -1,8 +1,10 @@
 import {selectPageMarkups} from 'store/markup/selectors';
 import {markupsEdited} from 'store/markup/slice';
 import {selectMatterId} from 'store/matter/selectors';
+import {pageShown} from 'store/shownPages/slice';
 import {teamChangesReceived} from 'store/sync/actions';
 import {selectLocation, selectOpenExhibit} from 'store/viewer/selectors';
+import {selectIsDisplayLoading, selectPresentationFrame} from '../selectors';
 
 export const DISPLAY = {name: 'HDMI', width: 1920, height: 1080, scale: 1};
 
@@ -17,6 +19,13 @@ const INK = {
     ],
   },
 };
+
+/** Reports the page that the display is loading, if any, as `Display` does once it is drawn. */
+export function reportFrameDrawn({select, dispatch}) {
+  if (select(selectIsDisplayLoading)) {
+    dispatch(pageShown(select(selectPresentationFrame)));
+  }
+}
 
 /** Draws on the open page, and returns the marking's id. */
 export function drawStroke({services, select, dispatch}, visibility) {
