@@ -8,7 +8,12 @@ import {
 } from './support/citations';
 import {expect, test} from './support/fixtures';
 import {selectTool} from './support/markup';
-import {presentPage, waitForDisplayedPage} from './support/presenting';
+import {
+  isBlack,
+  pollPixelFraction,
+  presentPage,
+  waitForDisplayedPage,
+} from './support/presenting';
 import {
   chooseViewerAction,
   getPageBox,
@@ -190,4 +195,21 @@ test('a link to an unknown matter opens Matters from another screen', async ({
     page.getByRole('heading', {name: 'Matters', exact: true}),
   ).toBeVisible();
   await expect(page.getByRole('heading', {name: 'Settings'})).toBeHidden();
+});
+
+test('while presenting, a link to an unknown matter opens Matters and the display is black', async ({
+  app,
+  demoBundles,
+  page,
+}) => {
+  await openBundle(app, demoBundles.editable);
+  const displayPage = await presentPage(app, 'C-41', 3);
+
+  await app.openLink('app://matter/unknown/exhibit/C-41?page=3');
+
+  await expect(page.getByText('Matter not on this tablet')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Matters', exact: true}),
+  ).toBeVisible();
+  await pollPixelFraction(displayPage, isBlack).toBe(1);
 });

@@ -5,7 +5,6 @@ import {listParties} from 'database/partyRepository';
 import strings from 'localization/strings';
 import {callRepository, withFailureToast} from 'store/effects';
 import {authenticateForOpening} from 'store/lock/authenticate';
-import {selectPresentationMode} from 'store/presentation/selectors';
 import {toastShown} from 'store/toast/slice';
 import {selectMatterId} from './selectors';
 import {
@@ -27,10 +26,7 @@ function* loadMatter(matterId) {
 function* openMatter({payload: {matterId, target}}) {
   const contents = yield call(loadMatter, matterId);
   if (!contents.matter) {
-    // A stale link must not end a presentation.
-    if ((yield select(selectPresentationMode)) !== 'display') {
-      yield put(matterClosed());
-    }
+    yield put(matterClosed());
     yield put(toastShown({message: strings.matter.notOnTablet}));
     return;
   }

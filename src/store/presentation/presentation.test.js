@@ -138,11 +138,11 @@ describe('while presenting C-41, page 3', () => {
     expect(getShownPage()).toBe('C-41:4');
   });
 
-  test('a link to an unknown matter leaves the page on the display', async () => {
+  test('a link to an unknown matter makes the display black', async () => {
     app.services.links.openUrl('app://matter/unknown/exhibit/C-1');
     await app.waitForState(selectToast);
 
-    expect(getShownPage()).toBe('C-41:3');
+    expect(getShownPage()).toBeNull();
   });
 
   test('ending Blank returns to the page last shown, not one opened meanwhile', () => {
