@@ -1,3 +1,9 @@
+import {
+  createPageEndsMatter,
+  formatLink,
+  PAGE_END_LINKS,
+} from '../dev/testing/pageEndsMatter';
+import {createBundle} from './createBundle.js';
 import {linkBriefs} from './linkBriefs.js';
 import {Report} from './report.js';
 
@@ -96,4 +102,15 @@ test.each([
   ],
 ])('reports the citation "%s"', (text, warning) => {
   expect(linkLine(text).warnings).toEqual([warning]);
+});
+
+test('takes only a wrapped page from the line after "p." in a word processor’s PDF', async () => {
+  const {manifest} = await createBundle(
+    await createPageEndsMatter('briefs/Reply.pdf'),
+  );
+
+  const pageLinks = PAGE_END_LINKS.map((_, index) =>
+    manifest.links.filter(link => link.page === index + 1).map(formatLink),
+  );
+  expect(pageLinks).toEqual(PAGE_END_LINKS);
 });

@@ -27,7 +27,7 @@ function compileLabelPattern(prefixes) {
   return new RegExp(
     [
       `\\b(?:(${EXHIBIT_KEYWORD})\\.?${SPACE}(?:nos?\\.?${SPACE})?)?`,
-      `(${prefixes.join('|')})(\\s?${DASH}${SPACE}|\\s?)(\\d{1,6})`,
+      `(${prefixes.join('|')})(\\s?${DASH}{1,2}${SPACE}|\\s?)(\\d{1,6})`,
       `(?:(?:\\s|${DASH})?(${ORDINAL})|([a-z]))?`,
       `(?:(?:${DASH}|[_/])${LANGUAGE_TAG}){0,2}(?![a-z\\d])`,
     ].join(''),

@@ -5,6 +5,7 @@ import {
   findPageBefore,
   MAX_REFERENCE_LENGTH,
 } from './pageReference.js';
+import {splitBlocks} from './textBlocks.js';
 
 const ALIAS_SEPARATOR_PATTERN = /^\s{0,4}\/\s{0,4}$/;
 const LABEL_INTRODUCTION_PATTERN = /^\s{0,4}[,([]\s{0,4}$/;
@@ -32,22 +33,8 @@ function findOwnDescribedPage(textAfter, pageBefore) {
   return precedesNextLabel && pageBefore !== null ? null : reference;
 }
 
-/**
- * Finds the exhibit citations in `text`, in text order and in linear time.
- *
- * A label outside `labels` counts only after "Exhibit", "Exh." or "Ex.". `page`
- * is the first cited page, or 1 if none certainly belongs to the exhibit. The
- * range covers the keyword, the label and a directly following page.
- *
- * @param {string} text
- * @param {{prefixes: string[], labels: Set<string>}} matter
- * @returns {{label: string, page: number, startIndex: number, endIndex: number}[]}
- */
-export function findCitations(text, {prefixes, labels}) {
-  if (prefixes.length === 0) {
-    return [];
-  }
-  const candidates = findLabels(text, {prefixes, labels});
+function findBlockCitations(text, matter) {
+  const candidates = findLabels(text, matter);
   const citations = [];
   // Text before this index belongs to an earlier label.
   let consumedIndex = 0;
@@ -64,7 +51,7 @@ export function findCitations(text, {prefixes, labels}) {
       ),
     );
     const adjacent = findAdjacentPage(textAfter);
-    const pageBefore = findPageBefore(textBefore);
+    const pageBefore = findPageBefore(textBefore, textAfter);
     const reference = adjacent ?? findOwnDescribedPage(textAfter, pageBefore);
     consumedIndex = endIndex + (reference?.endOffset ?? 0);
     if (isCitation) {
@@ -77,4 +64,28 @@ export function findCitations(text, {prefixes, labels}) {
     }
   });
   return shareAliasPages(text, citations);
+}
+
+/**
+ * Finds the exhibit citations in `text`, in text order and in linear time.
+ *
+ * A label outside `labels` counts only after "Exhibit", "Exh." or "Ex.". `page`
+ * is the first cited page, or 1 if none certainly belongs to the exhibit. The
+ * range covers the keyword, the label and a directly following page.
+ *
+ * @param {string} text
+ * @param {{prefixes: string[], labels: Set<string>}} matter
+ * @returns {{label: string, page: number, startIndex: number, endIndex: number}[]}
+ */
+export function findCitations(text, matter) {
+  if (matter.prefixes.length === 0) {
+    return [];
+  }
+  return splitBlocks(text).flatMap(block =>
+    findBlockCitations(block.text, matter).map(citation => ({
+      ...citation,
+      startIndex: block.offset + citation.startIndex,
+      endIndex: block.offset + citation.endIndex,
+    })),
+  );
 }

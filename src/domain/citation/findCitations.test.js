@@ -1,6 +1,7 @@
 import {findCitations} from './findCitations.js';
 import footnoteForms from './fixtures/footnoteForms.json';
 import furtherForms from './fixtures/furtherForms.json';
+import mixedForms from './fixtures/mixedForms.json';
 import submissionForms from './fixtures/submissionForms.json';
 
 const PREFIXES = 'C R CL RL CLA RLA CWS RWS CER RER'.split(' ');
@@ -21,6 +22,7 @@ describe.each([
   ['forms of real submissions', submissionForms],
   ['further forms', furtherForms],
   ['footnote forms', footnoteForms],
+  ['mixed forms', mixedForms],
 ])('%s', (_, sentences) => {
   const labels = new Set(
     sentences.flatMap(({expected}) => expected.map(({label}) => label)),
@@ -61,6 +63,18 @@ test.each([
   ['a time', 'Exhibit C-41, Email of 3 May 2020 at 1430.', [1]],
   ['a time before a page', 'Exhibit C-41, Email sent at 1030, p. 4.', [4]],
   ['another exhibit’s page', 'C-41 and R-7, pp. 3 and 5 respectively.', [1, 1]],
+  ['the page of an earlier clause', 'As noted at p. 12, C-41 is a draft.', [1]],
+  ['a page of a submission', 'See page 8 of the Reply (C-41).', [1]],
+  [
+    'a page of another document',
+    'Page 8 of the Report cites the lease (C-41).',
+    [1],
+  ],
+  [
+    'a page after a quoted sentence',
+    'C-41, “It is over.” Lund Report, p. 3.',
+    [1],
+  ],
 ])('%s is not taken for the cited page', (_, text, expectedPages) => {
   expect(findTargets(text).map(({page}) => page)).toEqual(expectedPages);
 });

@@ -66,7 +66,7 @@ function classifyCandidate(text, candidate, {previousKind, hasNext, labels}) {
 }
 
 /**
- * Finds everything in `text` that has the form of a label, in text order.
+ * Finds the labels in `text`, in text order, without other kinds of identifier.
  * @returns {{label: string, startIndex: number, endIndex: number, isCitation: boolean}[]}
  */
 export function findLabels(text, {prefixes, labels}) {
@@ -79,6 +79,9 @@ export function findLabels(text, {prefixes, labels}) {
       hasNext: areListed(text, candidate, candidates[index + 1]),
       labels,
     });
+    if (kind === 'foreign') {
+      return [];
+    }
     const {label, startIndex, endIndex} = candidate;
     const isCitation = kind === 'citation' || kind === 'list';
     const continuation =

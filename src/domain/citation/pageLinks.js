@@ -4,13 +4,11 @@ import {roundRect} from '../pageFraction.js';
 import {getRangeRects, joinWords} from '../pageText.js';
 import {findCitations} from './findCitations.js';
 import {parseCitationLink} from './link.js';
+import {joinWordsByLayout} from './pageLayout.js';
 
 /** @typedef {{label: string, targetPage: number, rects: object[]}} PageLink One rect for each line. */
 
 const RECT_DECIMAL_COUNT = 4;
-
-/** The page's own number on its last line, which a citation that ends the page must not adopt. */
-const PAGE_FOOTER_PATTERN = /\n(?:page )?\d{1,5}(?: ?(?:of|\/) ?\d{1,5})?$/i;
 
 /** Compares vertical centres, since the boxes of adjacent lines may touch. */
 function isOverlapping(linkRect, textRect) {
@@ -66,8 +64,8 @@ function resolveUri(uri, {matterId, prefixes, findFileLabel}) {
 }
 
 function findTextLinks(words, matter) {
-  const {text, offsets} = joinWords(words);
-  return findCitations(text.replace(PAGE_FOOTER_PATTERN, ''), matter).map(
+  const {offsets} = joinWords(words);
+  return findCitations(joinWordsByLayout(words), matter).map(
     ({label, page, startIndex, endIndex}) => ({
       label,
       targetPage: page,

@@ -19,14 +19,15 @@ const REPORTING_VERB = createAlternation(`
   shows states says records confirms provides reads notes explains is was
 `);
 // "at 3" is a page only where the citation ends: not in "at 3 pm" or "at 10.30".
-const BARE_PAGE = `at\\s{1,4}${PAGE_NUMBER}${RANGE_END}(?=${SPACE}(?:[;()\\[\\]]|[.,](?!\\d)|and\\s(?:\\d|$)|n\\.|${REPORTING_VERB}\\b|$))`;
+const BARE_PAGE = `at\\s{1,4}${PAGE_NUMBER}${RANGE_END}(?=${SPACE}(?:[;()\\[\\]]|[.,](?!\\d)|and\\s\\d|(?:and|or|with)\\s$|n\\.|${REPORTING_VERB}\\b|$))`;
 const PAGE = `(?:${EXPLICIT_PAGE}|${BARE_PAGE})`;
+const EXHIBIT_PART = '(?:\\s?\\([a-z]\\))';
 const EMPHASIS = '(?:esp\\.|especially|in\\sparticular)';
 // Without a comma, "at" may introduce an amount or a time: "valued at 45", "Email at 1430".
 const QUANTITY = `(?:(?<=(?:[a-z]{3}ed|\\b(?:sent|set|sold|held))\\s)at\\s{1,4}\\d|at\\s{1,4}\\d{4})`;
 
 const ADJACENT_PAGE_PATTERN = compilePattern(
-  `^[)\\]]?${SPACE}[,:/]?${SPACE}[(\\[]?(?:${EMPHASIS}\\s{1,4})?${PAGE}`,
+  `^${EXHIBIT_PART}?[)\\]]?${SPACE}[,:/]?${SPACE}[(\\[]?(?:${EMPHASIS}\\s{1,4})?${PAGE}`,
 );
 const PDF_PAGE_PATTERN = compilePattern(
   `^${SPACE}[,(\\[]${SPACE}pdf${SPACE}${EXPLICIT_PAGE}`,
@@ -46,10 +47,20 @@ const OTHER_OWNER_PATTERN = compilePattern(
   `^${FURTHER_PAGES}(?:,?\\s{1,4}respectively|`,
   `\\s{1,4}(?:of\\s{1,4}(?!\\d|(?:the\\s)?pdf)|above|below|supra|infra))`,
 );
+const LEADING_PAGE = `(?:(?:^|[\\s(])${PAGE_KEYWORD}|,${SPACE}at)${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}(?:${PARAGRAPH})?`;
 const PAGE_BEFORE_PATTERN = compilePattern(
-  `(?:(?:^|[\\s(])${PAGE_KEYWORD}|,${SPACE}at)${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}`,
-  `(?:${PARAGRAPH})?(?:(\\s{1,4}of\\s{1,4})|,?${SPACE}[(\\[]|,${SPACE})$`,
+  `${LEADING_PAGE}(?:,?${SPACE}[(\\[]|(,)${SPACE}|\\s{1,4}in\\s{1,4})$`,
 );
+const PREDICATE_PATTERN = /^\s(?!and\b|or\b|to\b|at\b)[a-z]/;
+const PAGE_OF_PATTERN = compilePattern(
+  `${LEADING_PAGE}\\s{1,4}of\\s{1,4}(?:(?:the|its|his|her|their)\\s{1,4})?`,
+  `(?:[a-z]{1,20}(?:['’]s|s['’])\\s{1,4})?(?:([^()[\\],;]{1,80}?)${SPACE}[(\\[])?$`,
+);
+/** One noun, or capitalised words and a date: with anything else the label may be another document's. */
+const TITLE_PATTERN =
+  /^(?:[a-z]+|[A-ZÀ-Þ\d][^\s.]*)(?:\s+(?:(?:of|for|dated)\s+)?[A-ZÀ-Þ\d][^\s.]*)*$/;
+/** Leaves a quotation's last character, which may end the sentence. */
+const QUOTATION_PATTERN = /(["“])[^"“”]*([^"“”]["”])/g;
 
 /** Documents of the proceedings, whose page numbers are not the exhibit's. */
 const SUBMISSION_PATTERN = new RegExp(
@@ -73,9 +84,9 @@ const ABBREVIATION_PATTERN = compilePattern(
     arb int intl rep ser supp doc yb comp disp econ env transnat
   `)})\\.`,
 );
-// A semicolon, a full stop, a blank line, or a line that starts a footnote.
+// A semicolon, a full stop or a blank line.
 const CLAUSE_BOUNDARY_PATTERN =
-  /;|[.?!]["”’)]?(?:\s|\d{1,3}\s[A-Z])|\n\s{0,4}\n|\n\d{1,3}\s(?!Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[A-Z]/;
+  /;|[.?!]["”’)]?(?:\s|\d{1,3}\s[A-Z])|\n\s{0,4}\n/;
 
 function splitClauses(text) {
   return text
@@ -87,7 +98,8 @@ function hasUnopenedBracket(text) {
   return /[)\]]./.test(text.replace(/\([^()]*\)|\[[^[\]]*\]/g, ''));
 }
 
-function isDescription(text) {
+function isDescription(textWithQuotations) {
+  const text = textWithQuotations.replace(QUOTATION_PATTERN, '$1$2');
   return (
     DESCRIPTION_START_PATTERN.test(text) &&
     splitClauses(`${text} `).length === 1 &&
@@ -136,15 +148,27 @@ export function findDescribedPage(textAfter) {
     : null;
 }
 
+/** Reads "page 3 of " or "page 3 of the Lease (" at the end of `textBefore`. */
+function findPageOf(textBefore) {
+  const [, digits, title] = PAGE_OF_PATTERN.exec(textBefore) ?? [];
+  const isExhibitTitle =
+    !title ||
+    (TITLE_PATTERN.test(title) &&
+      !new RegExp(SUBMISSION_PATTERN, 'i').test(title));
+  return digits && isExhibitTitle ? parsePageNumber(digits) : null;
+}
+
 /** Reads the page that ends `textBefore`: "Study, p. 25 (" or "page 3 of ". */
-export function findPageBefore(textBefore) {
+export function findPageBefore(textBefore, textAfter) {
   const match = PAGE_BEFORE_PATTERN.exec(textBefore);
   if (!match) {
-    return null;
+    return findPageOf(textBefore);
   }
-  const [, digits, possessive] = match;
+  const [, digits, comma] = match;
   const clause = splitClauses(textBefore.slice(0, match.index)).pop();
-  return possessive || !SUBMISSION_PATTERN.test(clause)
-    ? parsePageNumber(digits)
-    : null;
+  // In "As noted at p. 12, C-41 is a draft", the label is the subject of a new clause.
+  const startsClause = comma && PREDICATE_PATTERN.test(textAfter);
+  return startsClause || SUBMISSION_PATTERN.test(clause)
+    ? null
+    : parsePageNumber(digits);
 }
