@@ -16,7 +16,8 @@ import {
   writeMatterFile,
 } from './matterFile.js';
 import {AnalysisCache} from './pdf/analysisCache.js';
-import {analyzeFiles, reviewDocuments} from './pdf/analyzeDocuments.js';
+import {analyzeFiles} from './pdf/analyzeFiles.js';
+import {reviewDocuments} from './pdf/reviewDocuments.js';
 import {InputError, Report} from './report.js';
 import {listFiles} from './source/listFiles.js';
 import {readSource} from './source/readSource.js';

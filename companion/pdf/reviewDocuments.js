@@ -1,6 +1,6 @@
 import {groupBy} from '../../src/domain/groupBy.js';
-import {BUNDLE_LIMITS} from '../../src/domain/manifest.js';
 import {formatPages, formatPaths} from '../report.js';
+import {INTERRUPTED} from './analyzeFiles.js';
 
 function describeFailure(failure) {
   if (failure === 'PasswordException') {
@@ -9,50 +9,13 @@ function describeFailure(failure) {
   if (failure === 'ERR_FS_FILE_TOO_LARGE') {
     return 'is larger than 2 GB. Split it into parts, such as C-41a and C-41b.';
   }
+  if (failure === INTERRUPTED) {
+    return 'takes too long or too much memory to read, and may be damaged. Print it to a new PDF, or split it.';
+  }
   if (/^E[A-Z]+$/.test(failure)) {
     return `cannot be opened (${failure}). Close it in other programs and try again.`;
   }
   return 'is damaged or is not a PDF. Replace it with a copy that opens.';
-}
-
-function startAnalysis(file, {pool, cache}) {
-  const result = pool
-    .run({
-      filePath: file.path,
-      isBrief: file.isBrief,
-      maxTextLength: BUNDLE_LIMITS.pageTextLength,
-    })
-    .then(analysis =>
-      analysis.failure ? {analysis} : cache.writeEntry(analysis),
-    );
-  // Results are awaited in turn, so a later one may reject before it has a handler, or never get one.
-  result.catch(() => {});
-  return result;
-}
-
-/**
- * Yields `{file, analysis, text}` for each of `files`: first those in `cache`, while `pool` reads
- * the others. `text` is the bytes or the path of the text file.
- */
-export async function* analyzeFiles(files, {pool, cache}) {
-  // Starting with the largest files keeps every thread busy until the end.
-  const pendingResults = new Map(
-    files
-      .filter(file => !cache.isCurrent(file))
-      .sort((first, second) => second.size - first.size)
-      .map(file => [file, startAnalysis(file, {pool, cache})]),
-  );
-  for (const file of files.filter(item => cache.isCurrent(item))) {
-    const entry = cache.readEntry(file);
-    if (entry) {
-      yield {file, ...entry};
-    } else {
-      pendingResults.set(file, startAnalysis(file, {pool, cache}));
-    }
-  }
-  for (const [file, result] of pendingResults) {
-    yield {file, ...(await result)};
-  }
 }
 
 function reportFindings({file, analysis}, report) {
