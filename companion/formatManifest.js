@@ -1,5 +1,6 @@
 import {countPages} from '../src/domain/manifest.js';
-import {formatCount, formatList} from './report.js';
+import {formatList} from '../src/domain/formatList.js';
+import {formatCount} from './report.js';
 
 export function formatSummary({matter, exhibits, briefs, links}) {
   const heading = [

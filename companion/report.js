@@ -1,3 +1,5 @@
+import {formatList} from '../src/domain/formatList.js';
+
 /** An error that the user can fix; its `message` is printed without a stack trace. */
 export class InputError extends Error {}
 
@@ -19,16 +21,10 @@ export class Report {
   }
 }
 
-// These formats avoid `Intl`, whose first use loads locale data and delays every run.
+// This avoids `Intl`, whose first use loads locale data and delays every run.
 export function formatCount(count, noun) {
   const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
   return `${digits} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function formatList(items) {
-  return items.length > 1
-    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
-    : items.join('');
 }
 
 export function formatPaths(files) {

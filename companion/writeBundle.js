@@ -13,21 +13,6 @@ import {InputError} from './report.js';
 
 const BATCH_BYTES = 2 * 1024 * 1024;
 
-/**
- * Builds an element of `writeBundle`'s `documents` from a PDF's bytes and its pages' text.
- * @param {{text: string, needsOcr: boolean}[]} pages
- */
-export function createDocument(pdf, pages) {
-  const text = Buffer.from(JSON.stringify({pages}));
-  return {
-    sha256: hashBytes(pdf),
-    textSha256: hashBytes(text),
-    pageCount: pages.length,
-    pdf,
-    text,
-  };
-}
-
 export function getManifestEntry(manifest) {
   return {
     name: MANIFEST_ENTRY_NAME,

@@ -4,12 +4,8 @@ import {createMatterDirectory} from '../dev/testing/matterDirectory';
 import {getExhibitId} from '../src/domain/label.js';
 import {hashBytes} from './hash.js';
 import {inspectBundle} from './inspectBundle.js';
-import {
-  createDocument,
-  getManifestEntry,
-  writeArchive,
-  writeBundle,
-} from './writeBundle.js';
+import {getManifestEntry, writeArchive, writeBundle} from './writeBundle.js';
+import {createDocument} from '../dev/testing/createDocument';
 import {ZipThread} from './zip/zipThread.js';
 
 const MATTER_ID = '3f2b8c1e-5d4a-4b6f-9a7c-1e2d3c4b5a69';

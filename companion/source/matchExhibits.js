@@ -1,6 +1,7 @@
 import {parseExhibitFileName} from '../../src/domain/fileName.js';
 import {groupBy} from '../../src/domain/groupBy.js';
-import {formatList, formatPaths} from '../report.js';
+import {formatList} from '../../src/domain/formatList.js';
+import {formatPaths} from '../report.js';
 
 /** Returns a path without the differences of case, slashes, spacing and extension. */
 function getPathKey(filePath) {

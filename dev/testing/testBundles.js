@@ -3,11 +3,11 @@ import {writeFileSync} from 'node:fs';
 import {v5 as createUuidV5} from 'uuid';
 import {getExhibitId} from 'domain/label';
 import {
-  createDocument,
   getDocumentEntries,
   getManifestEntry,
   writeArchive,
 } from '../../companion/writeBundle';
+import {createDocument} from './createDocument';
 import {createTemporaryDirectory} from './cleanup';
 
 export const MATTER_ID = '0b8f6c1e-5d3a-4f7b-9c2e-6a1d4e8b7f30';

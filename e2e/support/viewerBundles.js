@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {generatePdf} from '../../bench/support/corpus.mjs';
-import {createDocument, writeBundle} from '../../companion/writeBundle.js';
+import {writeBundle} from '../../companion/writeBundle.js';
+import {createDocument} from '../../dev/testing/createDocument.js';
 import {getExhibitId} from '../../src/domain/label.js';
 
 /** Returns a document of `pageCount` numbered pages, or one that claims them and holds `pdf`. */

@@ -1,4 +1,5 @@
-import {formatByteSize, formatCount, formatList, formatNumber} from '../format';
+import {formatList} from 'domain/formatList';
+import {formatByteSize, formatCount, formatNumber} from '../format';
 
 const UNREADABLE_TITLE = 'Bundle could not be read';
 const COPY_ADVICE = 'Ask for a new copy of the bundle.';

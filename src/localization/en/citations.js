@@ -1,4 +1,5 @@
-import {formatCount, formatList, formatNumber} from 'localization/format';
+import {formatList} from 'domain/formatList';
+import {formatCount, formatNumber} from 'localization/format';
 
 const getDocumentName = ({label, title}) => label ?? title;
 

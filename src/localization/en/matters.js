@@ -1,4 +1,5 @@
-import {formatByteSize, formatCount, formatList} from '../format';
+import {formatList} from 'domain/formatList';
+import {formatByteSize, formatCount} from '../format';
 
 const LOCAL_WORK_NOUNS = {
   markingCount: 'marking',

@@ -1,4 +1,5 @@
-import {formatCount, formatList, formatNumber} from '../format';
+import {formatList} from 'domain/formatList';
+import {formatCount, formatNumber} from '../format';
 
 const countScans = count => formatCount(count, 'scanned page');
 

@@ -1,4 +1,5 @@
-import {formatCount, formatList, formatRecentDate} from '../format';
+import {formatList} from 'domain/formatList';
+import {formatCount, formatRecentDate} from '../format';
 
 const WORK_KEPT = 'Your changes are kept on this tablet.';
 
