@@ -23,7 +23,7 @@ import {createKeyCommands} from 'services/keyCommands';
 import {createLinks} from 'services/links';
 import {createNetwork} from 'services/network';
 import {PdfPreview} from 'services/PdfPreview';
-import {createPdfReader} from 'services/pdfReader';
+import {createBackgroundPdfReader, createPdfReader} from 'services/pdfReader';
 import {createSettings} from 'services/settings';
 import {createShare} from 'services/share';
 import {createTextRecognizer} from 'services/textRecognizer';
@@ -46,6 +46,7 @@ const services = {
   appSwitcherOverlay: createAppSwitcherOverlay(),
   archive: createArchive({fileSystem}),
   backend: createBackend(),
+  backgroundPdfReader: createBackgroundPdfReader(),
   battery: createBattery(),
   billing: createBilling(),
   clipboard: createClipboard(),

@@ -17,6 +17,30 @@ import {openBundle, openPage, waitForPage} from './support/viewer';
 test.describe('with text recognition paused', () => {
   test.use({appOptions: {batteryLevel: 0.1}});
 
+  test('Go to opens a page while the render of a scan does not finish', async ({
+    app,
+    page,
+  }) => {
+    await app.openSample();
+    await page.evaluate(() => {
+      const {battery, fileSystem} = window.preview.services;
+      const {writeBytes} = fileSystem;
+      return new Promise(resolveBlocked => {
+        fileSystem.writeBytes = (path, bytes) =>
+          path.includes('/ocrImages/')
+            ? new Promise(() => resolveBlocked())
+            : writeBytes(path, bytes);
+        battery.setLevel(1);
+      });
+    });
+
+    await openPage(page, 'C-41', 3);
+
+    await expect(
+      page.getByTestId('open-page').locator('img').first(),
+    ).toBeVisible();
+  });
+
   test('the keyboard shortcut focuses the field', async ({app, page}) => {
     await app.openSample();
     await openPage(page, 'C-41', 1);

@@ -7,20 +7,35 @@ type PageRect = {x: number, y: number, width: number, height: number};
 type Word = {text: string, lineIndex: number, ...PageRect};
 type Link = {rect: PageRect, uri: string};
 
-// Pages count from 1. Rects are fractions of the displayed page. Calls run in call order.
+// Pages count from 1. Rects are fractions of the displayed page.
+// `isBackground` selects one of two readers. Each has its own open documents and runs its calls in
+// call order, and neither waits for the other.
 export interface Spec extends TurboModule {
-  getPageCount(path: string): Promise<number>;
-  getPageSize(path: string, page: number): Promise<Dimensions>;
+  getPageCount(isBackground: boolean, path: string): Promise<number>;
+  getPageSize(
+    isBackground: boolean,
+    path: string,
+    page: number,
+  ): Promise<Dimensions>;
   renderPage(
+    isBackground: boolean,
     path: string,
     page: number,
     region: PageRect,
     pixelSize: Dimensions,
     outputPath: string,
   ): Promise<void>;
-  getPageWords(path: string, page: number): Promise<Array<Word>>;
-  getPageLinks(path: string, page: number): Promise<Array<Link>>;
-  closeDocuments(): Promise<void>;
+  getPageWords(
+    isBackground: boolean,
+    path: string,
+    page: number,
+  ): Promise<Array<Word>>;
+  getPageLinks(
+    isBackground: boolean,
+    path: string,
+    page: number,
+  ): Promise<Array<Link>>;
+  closeDocuments(isBackground: boolean): Promise<void>;
 }
 
 export default (TurboModuleRegistry.getEnforcing<Spec>('PdfReader'): Spec);

@@ -4,6 +4,7 @@ import {describeCryptoContract} from '../testing/contracts/crypto';
 import {describeDatabaseContract} from '../testing/contracts/database';
 import {describeFileSystemContract} from '../testing/contracts/fileSystem';
 import {describeKeychainContract} from '../testing/contracts/keychain';
+import {describePdfReaderContract} from '../testing/contracts/pdfReader';
 import {describeSettingsContract} from '../testing/contracts/settings';
 import {createTestServices} from '../testing/createTestServices';
 import {createFakeArchive} from './archive';
@@ -25,6 +26,7 @@ describe('Node fakes', () => {
   describeCryptoContract(() => createTestServices().crypto);
   describeDatabaseContract(() => createTestServices().database);
   describeFileSystemContract(() => createTestServices().fileSystem);
+  describePdfReaderContract(createTestServices);
   describeSettingsContract(() => createTestServices().settings);
   describeKeychainContract(() => {
     const {keychain} = createTestServices();

@@ -76,6 +76,7 @@ export async function createPreviewServices() {
       fileSystem,
       openZip: path => openZipBlob(driver, path),
     }),
+    backgroundPdfReader: createPdfReader(),
     config: {
       ...sharedFakes.config,
       ...(serverUrl && {defaultServerUrl: serverUrl}),

@@ -25,11 +25,10 @@ export function createTestServices({server, ...overrides} = {}) {
   const driver = createDiskDriver(createTemporaryDirectory());
   const fileSystem = createFakeFileSystem(driver);
   const database = createFakeDatabase({loadSqlJs: initSqlJs});
-  const pdfReader = createFakePdfReader({
-    driver,
-    fileSystem,
-    environment: nodePdfEnvironment,
-  });
+  const createPdfReader = () =>
+    createFakePdfReader({driver, fileSystem, environment: nodePdfEnvironment});
+  const pdfReader = createPdfReader();
+  const backgroundPdfReader = createPdfReader();
   const textRecognizer = createFakeTextRecognizer({
     driver,
     createWorker: createNodeOcrWorker,
@@ -39,6 +38,7 @@ export function createTestServices({server, ...overrides} = {}) {
   battery.setLevel(0.1);
   registerCleanup(async () => {
     await pdfReader.closeDocuments();
+    await backgroundPdfReader.closeDocuments();
     await textRecognizer.terminate();
     await database.closeAll();
   });
@@ -50,6 +50,7 @@ export function createTestServices({server, ...overrides} = {}) {
       server,
       storage: createMemoryStorage(),
     }),
+    backgroundPdfReader,
     battery,
     database,
     fileSystem,

@@ -33,8 +33,8 @@ test('recognition and Cited in', async ({app, capture, page}) => {
   await app.setDeviceOptions({fontScale: 1.3});
   // The second page is never read, so the progress bar stays.
   await page.evaluate(() => {
-    const {pdfReader} = window.preview.services;
-    pdfReader.getPageLinks = (path, pageNumber) =>
+    const {backgroundPdfReader} = window.preview.services;
+    backgroundPdfReader.getPageLinks = (path, pageNumber) =>
       pageNumber === 1 ? Promise.resolve([]) : new Promise(() => {});
   });
   await recognizeCitations(page);

@@ -1,7 +1,14 @@
 import NativePdfReader from '../../specs/NativePdfReader';
-import {createPdfReader} from './pdfReader';
+import {createBackgroundPdfReader, createPdfReader} from './pdfReader';
 
-jest.mock('../../specs/NativePdfReader', () => ({renderPage: jest.fn()}));
+jest.mock('../../specs/NativePdfReader', () => ({
+  getPageCount: jest.fn(),
+  getPageSize: jest.fn(),
+  renderPage: jest.fn(),
+  getPageWords: jest.fn(),
+  getPageLinks: jest.fn(),
+  closeDocuments: jest.fn(),
+}));
 
 const region = {x: 0, y: 0.5, width: 1, height: 0.5};
 
@@ -19,6 +26,7 @@ test('passes a whole number of pixels to the native module', async () => {
   await renderPage(800.4, 599.6);
 
   expect(NativePdfReader.renderPage).toHaveBeenLastCalledWith(
+    false,
     '/a.pdf',
     3,
     region,
@@ -39,4 +47,34 @@ test.each([
   [4097, 4096],
 ])('rejects an image of %d × %d pixels', async (width, height) => {
   await expect(renderPage(width, height)).rejects.toThrow(RangeError);
+});
+
+describe.each([
+  [false, createPdfReader],
+  [true, createBackgroundPdfReader],
+])('with isBackground %s', (isBackground, createReader) => {
+  test.each([
+    ['getPageCount', ['/a.pdf']],
+    ['getPageSize', ['/a.pdf', 3]],
+    ['getPageWords', ['/a.pdf', 3]],
+    ['getPageLinks', ['/a.pdf', 3]],
+    ['closeDocuments', []],
+  ])('%s calls that native reader', async (methodName, args) => {
+    await createReader()[methodName](...args);
+
+    expect(NativePdfReader[methodName]).toHaveBeenLastCalledWith(
+      isBackground,
+      ...args,
+    );
+  });
+
+  test('renderPage calls that native reader', async () => {
+    await createReader().renderPage({
+      width: 1,
+      height: 1,
+      outputPath: '/a.jpg',
+    });
+
+    expect(NativePdfReader.renderPage.mock.lastCall[0]).toBe(isBackground);
+  });
 });

@@ -4,6 +4,10 @@ const EXIF_ORIENTATIONS = {90: 6, 180: 3, 270: 8};
 const START_OF_IMAGE_LENGTH = 2;
 const JFIF_MARKER = 0xe0;
 const EXIF_MARKER = 0xe1;
+const COMMENT_MARKER = 0xfe;
+
+/** The JFIF and EXIF segments of a rendered page end within this many bytes. */
+export const JPEG_HEADER_LENGTH = 4096;
 
 // A number, a word of a script without case, or a word in one of the usual letter cases.
 const PLAUSIBLE_WORD =
@@ -58,20 +62,29 @@ function createExifSegment(rotation) {
   ];
 }
 
-/** Returns a copy of `jpeg` whose EXIF orientation makes a decoder turn it by `rotation`. */
-export function rotateJpeg(jpeg, rotation) {
+/**
+ * Returns the bytes that, followed by a whole JPEG file, make a decoder turn it by `rotation`: an
+ * EXIF orientation, then a comment that encloses the file's own start marker and metadata.
+ * `jpegHeader` is the file's first JPEG_HEADER_LENGTH bytes.
+ */
+export function createRotationPrefix(jpegHeader, rotation) {
   let bodyStart = START_OF_IMAGE_LENGTH;
-  while ([JFIF_MARKER, EXIF_MARKER].includes(jpeg[bodyStart + 1])) {
-    bodyStart += 2 + jpeg[bodyStart + 2] * 256 + jpeg[bodyStart + 3];
+  while ([JFIF_MARKER, EXIF_MARKER].includes(jpegHeader[bodyStart + 1])) {
+    bodyStart +=
+      2 + jpegHeader[bodyStart + 2] * 256 + jpegHeader[bodyStart + 3];
   }
-  const header = [
-    ...jpeg.subarray(0, START_OF_IMAGE_LENGTH),
+  // A segment's length includes its own two bytes.
+  const commentLength = 2 + bodyStart;
+  return Uint8Array.of(
+    ...jpegHeader.subarray(0, START_OF_IMAGE_LENGTH),
     ...createExifSegment(rotation),
-  ];
-  const rotatedJpeg = new Uint8Array(header.length + jpeg.length - bodyStart);
-  rotatedJpeg.set(header);
-  rotatedJpeg.set(jpeg.subarray(bodyStart), header.length);
-  return rotatedJpeg;
+    ...[
+      0xff,
+      COMMENT_MARKER,
+      Math.floor(commentLength / 256),
+      commentLength % 256,
+    ],
+  );
 }
 
 /** Converts a word's rect on an image that was turned by `rotation` to fractions of the page. */

@@ -34,13 +34,15 @@ import {
 
 /** Returns the `content` of `findPageLinks`, or null if the page cannot be read. */
 function* readPage(source, page) {
-  const {pdfReader} = yield getContext('services');
+  const {backgroundPdfReader} = yield getContext('services');
   const {directory} = yield getContext('workspace');
   const {path} = getPageSource(directory, source, page);
   try {
     return {
-      words: yield call(loadPageWords, source, page),
-      links: yield call(pdfReader.getPageLinks, path, page),
+      words: yield call(loadPageWords, source, page, () =>
+        backgroundPdfReader.getPageWords(path, page),
+      ),
+      links: yield call(backgroundPdfReader.getPageLinks, path, page),
     };
   } catch {
     return null;

@@ -104,10 +104,12 @@ describe('Recognise citations', () => {
   test('follows PDF links to the files of other exhibits', async () => {
     const app = await openSample();
     const rect = {x: 0.1, y: 0.97, width: 0.2, height: 0.02};
-    jest.spyOn(app.services.pdfReader, 'getPageLinks').mockResolvedValue([
-      {rect, uri: '../Exhibits/R-007%20Notice.pdf#page=2'},
-      {rect, uri: '../Exhibits/C-41.pdf'},
-    ]);
+    jest
+      .spyOn(app.services.backgroundPdfReader, 'getPageLinks')
+      .mockResolvedValue([
+        {rect, uri: '../Exhibits/R-007%20Notice.pdf#page=2'},
+        {rect, uri: '../Exhibits/C-41.pdf'},
+      ]);
     await recognize(app, 'C-41');
     expect(await listLinks(app, 'C-41')).toEqual(['R-7 p2']);
   });
@@ -121,7 +123,7 @@ describe('Recognise citations', () => {
   test('continues after a page that cannot be read', async () => {
     const app = await openSample();
     jest
-      .spyOn(app.services.pdfReader, 'getPageLinks')
+      .spyOn(app.services.backgroundPdfReader, 'getPageLinks')
       .mockRejectedValueOnce(
         new ServiceError(ErrorCode.UNREADABLE_PDF, 'page 1'),
       );

@@ -42,13 +42,15 @@ export async function getDocumentSizes({services, workspace}, matterId) {
 }
 
 async function removeUnreferencedData(context, matterId) {
-  const {fileSystem, keychain, pdfReader} = context.services;
+  const {backgroundPdfReader, fileSystem, keychain, pdfReader} =
+    context.services;
   const {workspace} = context;
   if (!(await findMatter(workspace.database, matterId))) {
     for (const name of getMatterSecretNames(workspace.id, matterId)) {
       await keychain.removeSecret(name);
     }
     await pdfReader.closeDocuments();
+    await backgroundPdfReader.closeDocuments();
     await fileSystem.remove(getMatterDirectory(workspace, matterId));
     return;
   }

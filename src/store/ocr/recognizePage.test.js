@@ -1,4 +1,4 @@
-import {createPageCache} from 'store/pageCache/pageCache';
+import {JPEG_HEADER_LENGTH} from 'domain/ocr/orientation';
 import {createTestServices} from '../../../dev/testing/createTestServices';
 import {createTextPdf, rotatePage} from '../../../dev/testing/matterDirectory';
 import {createScannedPdf} from '../../../dev/testing/scannedPdf';
@@ -14,10 +14,10 @@ const TEXT = [
 ].join('\n');
 
 const services = createTestServices();
-const context = {services, pageCache: createPageCache(services)};
+const imageDirectory = `${services.fileSystem.cacheDirectory}/ocrImages`;
 
 const recognizePdf = pdf =>
-  recognizePage(context, {path: writeTestFile(pdf), page: 1});
+  recognizePage(services, {path: writeTestFile(pdf), page: 1}, imageDirectory);
 const findWord = (words, text) => words.find(word => word.text === text);
 
 test.each([0, 90, 180, 270])(
@@ -59,11 +59,17 @@ test('leaves a short typed page as it is', async () => {
 });
 
 test('leaves no image of the page behind', async () => {
-  const {fileSystem} = services;
-
   await recognizePdf(await createTextPdf([TEXT]));
 
-  expect(
-    await fileSystem.listDirectory(`${fileSystem.cacheDirectory}/pageImages`),
-  ).toEqual([]);
+  expect(await services.fileSystem.listDirectory(imageDirectory)).toEqual([]);
+});
+
+test('passes only the header of a sideways image through JavaScript', async () => {
+  const pdf = await createScannedPdf(services, TEXT, {rotation: 90});
+  const readBytes = jest.spyOn(services.fileSystem, 'readBytes');
+
+  await recognizePdf(pdf);
+
+  const lengths = readBytes.mock.calls.map(([, , length]) => length);
+  expect(Math.max(...lengths)).toBe(JPEG_HEADER_LENGTH);
 });

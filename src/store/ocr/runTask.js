@@ -1,5 +1,5 @@
 import {buffers, channel} from 'redux-saga';
-import {all, call, getContext, put, take} from 'redux-saga/effects';
+import {call, getContext, put, take} from 'redux-saga/effects';
 import {
   findPageOcrState,
   findPageOcrTask,
@@ -13,15 +13,12 @@ import {getPageSource} from 'domain/pageImage';
 import {ErrorCode} from 'services/errorCodes';
 import {selectAppState} from 'store/device/slice';
 import {callRepository, waitUntil} from 'store/effects';
-import {recognizePage} from './recognizePage';
 import {pageRecognitionFinished} from './slice';
 
 const MAX_ATTEMPT_COUNT = 2;
 
 // A page that ends the app's process would otherwise do so at every start.
 const MAX_START_COUNT = 3;
-
-const INTERRUPTION_CODES = [ErrorCode.CANCELLED, ErrorCode.DISK_FULL];
 
 // Each mutex is a channel that holds one token while it is free.
 const mutexByWorkspace = new WeakMap();
@@ -40,20 +37,17 @@ export function* waitForForeground() {
   yield call(waitUntil, state => selectAppState(state) !== 'background');
 }
 
-/** Returns the task's `{words}`, or null if every attempt failed. Throws if it was interrupted. */
+/** Returns the task's `{words}`, or null if every attempt failed. Throws on a full disk. */
 function* attemptRecognition(task) {
   const {directory} = yield getContext('workspace');
-  const context = yield all({
-    services: getContext('services'),
-    pageCache: getContext('pageCache'),
-  });
+  const pageRecognizer = yield getContext('pageRecognizer');
   const source = getPageSource(directory, task, task.page);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
     yield call(waitForForeground);
     try {
-      return {words: yield call(recognizePage, context, source)};
+      return {words: yield call(pageRecognizer.recognizePage, source)};
     } catch (error) {
-      if (INTERRUPTION_CODES.includes(error.code)) {
+      if (error.code === ErrorCode.DISK_FULL) {
         throw error;
       }
     }
@@ -86,8 +80,11 @@ function* recognizeAndSave(task) {
 /** Waits for the running task, then runs the OcrTask that `findTaskEffect` returns, if any. */
 export function* runTask(findTaskEffect) {
   const mutex = getMutex(yield getContext('workspace'));
+  const pageRecognizer = yield getContext('pageRecognizer');
   yield take(mutex);
   try {
+    // The page of a cancelled task may still be running. Cancelling this wait leaves nothing queued.
+    yield call(pageRecognizer.waitUntilIdle);
     const task = yield findTaskEffect;
     if (task) {
       yield call(recognizeAndSave, task);

@@ -29,7 +29,6 @@ import {selectMatterId} from 'store/matter/selectors';
 import {mattersLoaded} from 'store/matters/slice';
 import {toastShown} from 'store/toast/slice';
 import {selectLocation} from 'store/viewer/selectors';
-import {pageOpened, regionChanged} from 'store/viewer/slice';
 import {runTask, waitForForeground} from './runTask';
 import {
   ocrClearRequested,
@@ -43,7 +42,6 @@ import {
 const MIN_BATTERY_LEVEL = 0.15;
 const BATTERY_POLL_INTERVAL_MS = 3000;
 const ERROR_RETRY_DELAY_MS = 15_000;
-const VIEWER_IDLE_DELAY_MS = 1000;
 
 function* setPauseReason(pauseReason) {
   if (pauseReason !== (yield select(selectOcrPauseReason))) {
@@ -75,24 +73,10 @@ function* waitForBattery() {
   yield call(setPauseReason, null);
 }
 
-/** A render cannot be pre-empted, so none starts while the user is turning pages or zooming. */
-function* waitForIdleViewer(viewerActivity) {
-  while (viewerActivity.isActive) {
-    yield delay(VIEWER_IDLE_DELAY_MS / 4);
-  }
-}
-
-function* trackViewerActivity(viewerActivity) {
-  viewerActivity.isActive = true;
-  yield delay(VIEWER_IDLE_DELAY_MS);
-  viewerActivity.isActive = false;
-}
-
-function* drainQueue(viewerActivity) {
+function* drainQueue() {
   while (yield call(findNextTask)) {
     yield call(waitForForeground);
     yield call(waitForBattery);
-    yield call(waitForIdleViewer, viewerActivity);
     // The open exhibit may have changed during the wait.
     yield call(runTask, call(findNextTask));
   }
@@ -103,22 +87,14 @@ function* runQueue() {
     ocrProgressLoaded,
     buffers.sliding(1),
   );
-  const viewerActivity = {isActive: false};
-  yield takeLatest(
-    [pageOpened, regionChanged],
-    trackViewerActivity,
-    viewerActivity,
-  );
   while (true) {
     try {
-      yield call(drainQueue, viewerActivity);
+      yield call(drainQueue);
       yield take(queueChanges);
     } catch (error) {
-      if (error.code !== ErrorCode.CANCELLED) {
-        const isDiskFull = error.code === ErrorCode.DISK_FULL;
-        yield call(setPauseReason, isDiskFull ? 'diskFull' : 'error');
-        yield race([delay(ERROR_RETRY_DELAY_MS), take(mattersLoaded)]);
-      }
+      const isDiskFull = error.code === ErrorCode.DISK_FULL;
+      yield call(setPauseReason, isDiskFull ? 'diskFull' : 'error');
+      yield race([delay(ERROR_RETRY_DELAY_MS), take(mattersLoaded)]);
     }
   }
 }
@@ -138,7 +114,13 @@ function* requeuePages({payload: matterId}) {
   yield call(loadProgress);
 }
 
+function* removeImages() {
+  const pageRecognizer = yield getContext('pageRecognizer');
+  yield call(pageRecognizer.removeImages);
+}
+
 export function* ocrSaga() {
+  yield fork(withFailureToast(removeImages, strings.viewer.clearImagesFailed));
   yield fork(runQueue);
   // The list of matters loads at start-up and after every import and deletion.
   yield takeLatest(

@@ -7,7 +7,6 @@ export const RenderPriority = Object.freeze({
   DISPLAY: 1,
   PREFETCH: 2,
   THUMBNAIL: 3,
-  BACKGROUND: 4,
 });
 
 function createEntry(request) {
@@ -109,8 +108,7 @@ export function createImageCache({services, getPageSize, maxPixelCount}) {
   /**
    * Leases the image for `request`. Its file exists until `release()`. Releasing the last lease
    * before the render starts drops the request, and `promise` rejects with CANCELLED.
-   * `discard()` releases an image that is needed once, and removes it unless it has another lease.
-   * @returns {{promise: Promise<{uri: string, path: string, width: number, height: number}>, release: Function, discard: Function}}
+   * @returns {{promise: Promise<{uri: string, path: string, width: number, height: number}>, release: Function}}
    */
   function acquireImage(request, priority) {
     const key = getRequestKey(request);
@@ -130,15 +128,7 @@ export function createImageCache({services, getPageSize, maxPixelCount}) {
       }
     }
 
-    async function discard() {
-      release();
-      if (!entry.leases.size && entry.image) {
-        removeEntry(entry);
-        await fileSystem.remove(entry.image.path);
-      }
-    }
-
-    return {promise: entry.promise, release, discard};
+    return {promise: entry.promise, release};
   }
 
   return {

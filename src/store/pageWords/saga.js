@@ -16,23 +16,23 @@ import {
   selectPageWordsRequest,
 } from './slice';
 
-/** Returns a page's word boxes: the recognized words of a scan, otherwise those of the PDF. */
-export function* loadPageWords(exhibit, page) {
+/**
+ * Returns a page's word boxes: the recognized words of a scan, otherwise those of the PDF, which
+ * `readEmbeddedWords(source)` returns for a PageSource.
+ */
+export function* loadPageWords(exhibit, page, readEmbeddedWords) {
   const {directory} = yield getContext('workspace');
-  const pageCache = yield getContext('pageCache');
   return (
     (yield call(callRepository, findRecognizedWords, exhibit, page)) ??
-    (yield call(
-      pageCache.getPageWords,
-      getPageSource(directory, exhibit, page),
-    ))
+    (yield call(readEmbeddedWords, getPageSource(directory, exhibit, page)))
   );
 }
 
 function* storePageWords({payload: {exhibit, page}}) {
+  const pageCache = yield getContext('pageCache');
   let words;
   try {
-    words = yield call(loadPageWords, exhibit, page);
+    words = yield call(loadPageWords, exhibit, page, pageCache.getPageWords);
   } catch {
     // The Viewer reports a page that cannot be read.
     words = [];

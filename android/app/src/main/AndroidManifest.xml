@@ -57,6 +57,12 @@
             </intent-filter>
         </activity>
 
+        <provider
+            android:name=".pdf.BackgroundPdfProvider"
+            android:authorities="${applicationId}.pdf"
+            android:process=":pdf"
+            android:exported="false" />
+
         <!-- ML Kit finds its usage-upload backend through this service. -->
         <service
             android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
