@@ -11,11 +11,20 @@ export default StyleSheet.create({
     borderRadius: radii.control,
   },
   edgeToEdge: {borderRadius: 0},
-  message: {flex: 1, paddingVertical: 10},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  stackedContent: {flexDirection: 'column', alignItems: 'stretch'},
+  message: {flexShrink: 1, paddingVertical: 10},
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
+  stackedAction: {marginTop: -16, marginBottom: 2, alignItems: 'flex-start'},
 });

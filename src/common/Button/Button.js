@@ -6,7 +6,7 @@ import styles, {contentColors} from './styles';
 
 /**
  * @param {object} props
- * @param {'accent'|'navy'|'outline'|'plain'|'danger'|'onDark'} [props.variant] A view has one accent button at most.
+ * @param {'accent'|'navy'|'outline'|'plain'|'danger'|'dangerOutline'|'onDark'} [props.variant] A view has one accent button at most.
  */
 export function Button({
   label,
@@ -17,13 +17,16 @@ export function Button({
   style,
   ...touchableProps
 }) {
-  const color = contentColors[variant];
+  // Dimmed navy is a neutral grey, where the dimmed accent still looks like a fill to press.
+  const isGrey = variant === 'accent' && isDisabled && !isLoading;
+  const appearance = isGrey ? 'navy' : variant;
+  const color = contentColors[appearance];
   return (
     <Touchable
-      aria-busy={isLoading}
       aria-label={label}
-      isDisabled={isDisabled || isLoading}
-      style={[styles.button, styles[variant], style]}
+      isBusy={isLoading}
+      isDisabled={isDisabled}
+      style={[styles.button, styles[appearance], style]}
       {...touchableProps}>
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {!isLoading && icon && <Icon color={color} icon={icon} size={18} />}

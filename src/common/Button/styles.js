@@ -9,7 +9,14 @@ export const contentColors = {
   outline: colors.text,
   plain: colors.text,
   danger: colors.white,
+  dangerOutline: colors.error,
   onDark: colors.white,
+};
+
+const OUTLINE = {
+  backgroundColor: colors.card,
+  borderWidth: 1,
+  borderColor: colors.controlBorder,
 };
 
 export default StyleSheet.create({
@@ -25,12 +32,9 @@ export default StyleSheet.create({
   label: {flexShrink: 1},
   accent: {backgroundColor: colors.accent},
   navy: {backgroundColor: colors.navy},
-  outline: {
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-  },
+  outline: OUTLINE,
   plain: {},
   danger: {backgroundColor: colors.error},
+  dangerOutline: OUTLINE,
   onDark: {borderWidth: 1, borderColor: colors.borderOnDark},
 });

@@ -1,9 +1,11 @@
+import {useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Appear} from 'common/Appear/Appear';
 import {Backdrop} from 'common/Backdrop/Backdrop';
 import {Overlay} from 'common/Overlay/Overlay';
 import {Text} from 'common/Text/Text';
+import {useWindowLayout} from 'hooks/useWindowLayout';
 import {colors} from 'theme/colors';
 import styles from './styles';
 
@@ -20,6 +22,11 @@ export function Dialog({
   maxWidth = 480,
   children,
 }) {
+  const {isNarrow} = useWindowLayout();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isScrollable = contentHeight > Math.ceil(viewportHeight);
+  const padding = isNarrow ? styles.narrowPadding : styles.padding;
   return (
     <Overlay isModal>
       <Backdrop onDismiss={onDismiss} style={styles.backdrop} />
@@ -32,11 +39,18 @@ export function Dialog({
             role="dialog"
             style={[styles.card, {maxWidth}]}>
             <ScrollView
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled">
+              contentContainerStyle={[styles.content, padding]}
+              keyboardShouldPersistTaps="handled"
+              onContentSizeChange={(width, height) => setContentHeight(height)}
+              onLayout={event =>
+                setViewportHeight(event.nativeEvent.layout.height)
+              }>
               <View style={styles.header}>
                 {overline && (
-                  <Text color={colors.secondaryText} variant="caption">
+                  <Text
+                    color={colors.secondaryText}
+                    numberOfLines={2}
+                    variant="caption">
                     {overline}
                   </Text>
                 )}
@@ -47,7 +61,16 @@ export function Dialog({
               </View>
               {children}
             </ScrollView>
-            {actions && <View style={styles.actions}>{actions}</View>}
+            {actions && (
+              <View
+                style={[
+                  styles.actions,
+                  padding,
+                  isScrollable && styles.dividedActions,
+                ]}>
+                {actions}
+              </View>
+            )}
           </Appear>
         </SafeAreaView>
       </KeyboardAvoidingView>

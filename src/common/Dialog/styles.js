@@ -13,14 +13,19 @@ export default StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  content: {padding: 28, paddingBottom: 20, gap: 16},
+  padding: {padding: 28},
+  narrowPadding: {padding: 20},
+  content: {paddingBottom: 8, gap: 16},
   header: {gap: 4},
   actions: {
-    paddingHorizontal: 28,
-    paddingBottom: 28,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: 12,
   },
+  // Only the colour changes: a change of height would alter whether the content scrolls.
+  dividedActions: {borderTopColor: colors.divider},
 });

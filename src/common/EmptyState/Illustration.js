@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import Svg, {Circle, G, Rect} from 'react-native-svg';
 import {Icon} from 'common/Icon/Icon';
 import {colors} from 'theme/colors';
+import {sizes} from 'theme/metrics';
 import styles from './styles';
 
 const SHEET = {
@@ -15,13 +16,13 @@ const SHEET = {
 const TEXT_LINE = {x: 58, height: 4, rx: 2, fill: colors.controlBorder};
 
 /** Two exhibit pages with `icon` on a tile in front of them. */
-export function Illustration({icon, tileColor}) {
+export function Illustration({icon, tileColor, scale}) {
   return (
     <View aria-hidden>
-      <Svg height={128} viewBox="0 0 152 128" width={152}>
+      <Svg height={128 * scale} viewBox="0 0 152 128" width={152 * scale}>
         <Circle cx={76} cy={64} fill={colors.pageBackdrop} r={62} />
         <G transform="rotate(-10 64 64)">
-          <Rect {...SHEET} x={30} y={22} />
+          <Rect {...SHEET} x={30} y={26} />
         </G>
         <Rect {...SHEET} x={46} y={20} />
         <Rect {...TEXT_LINE} fill={colors.navy} width={22} y={34} />
@@ -39,7 +40,7 @@ export function Illustration({icon, tileColor}) {
         <Rect {...TEXT_LINE} width={26} y={79} />
       </Svg>
       <View style={[styles.tile, {backgroundColor: tileColor}]}>
-        <Icon color={colors.white} icon={icon} />
+        <Icon color={colors.white} icon={icon} size={sizes.icon * scale} />
       </View>
     </View>
   );

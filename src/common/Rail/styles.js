@@ -11,7 +11,7 @@ export default StyleSheet.create({
   footer: {marginTop: 'auto', gap: 6},
   item: {
     minHeight: 62,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,

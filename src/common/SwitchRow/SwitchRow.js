@@ -23,7 +23,7 @@ export function SwitchRow({label, description, value, onChange, isDisabled}) {
         )}
       </View>
       <View style={[styles.track, value && styles.checkedTrack]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.checkedThumb]} />
       </View>
     </Touchable>
   );

@@ -12,16 +12,30 @@ export default StyleSheet.create({
   text: {flex: 1},
   track: {
     width: 48,
-    padding: 2,
+    height: 28,
     alignItems: 'flex-start',
+    justifyContent: 'center',
     borderRadius: 14,
+    borderWidth: 1.5,
+    borderColor: colors.secondaryText,
+    backgroundColor: colors.canvas,
+  },
+  checkedTrack: {
+    alignItems: 'flex-end',
+    borderColor: colors.success,
+    backgroundColor: colors.success,
+  },
+  thumb: {
+    width: 16,
+    height: 16,
+    marginHorizontal: 4.5,
+    borderRadius: 11,
     backgroundColor: colors.secondaryText,
   },
-  checkedTrack: {alignItems: 'flex-end', backgroundColor: colors.success},
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: 12,
+  checkedThumb: {
+    width: 22,
+    height: 22,
+    marginHorizontal: 1.5,
     backgroundColor: colors.white,
   },
 });

@@ -8,12 +8,16 @@ import strings from 'localization/strings';
 import {colors} from 'theme/colors';
 import styles from './styles';
 
-/** A labelled TextInput with its error beneath. With `isLabelHidden`, only screen readers get `label`. */
+/**
+ * A labelled TextInput with its error beneath. With `isLabelHidden`, only screen readers get `label`.
+ * `button` holds the props of an IconButton at the end of the field.
+ */
 export function TextField({
   label,
   isLabelHidden = false,
   isClearable = false,
   icon,
+  button,
   error,
   style,
   inputStyle,
@@ -60,9 +64,10 @@ export function TextField({
             icon={X}
             label={strings.common.clear}
             onPress={() => inputProps.onChangeText('')}
-            style={styles.clearButton}
+            style={styles.button}
           />
         )}
+        {button && <IconButton {...button} style={styles.button} />}
       </View>
       {Boolean(error) && (
         <Text color={colors.error} role="alert" variant="caption">

@@ -38,5 +38,5 @@ export default StyleSheet.create({
     lineHeight: textVariants.body.lineHeight,
     textAlignVertical: 'top',
   },
-  clearButton: {marginVertical: -BORDER_WIDTH, marginLeft: -16},
+  button: {marginVertical: -BORDER_WIDTH, marginLeft: -16},
 });
