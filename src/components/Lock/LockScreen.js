@@ -27,10 +27,8 @@ export function LockScreen({matterTitle, isPrompting}) {
   return (
     <View accessibilityViewIsModal style={styles.cover}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.halo}>
-          <View style={styles.tile}>
-            <Icon color={colors.white} icon={Lock} size={32} />
-          </View>
+        <View style={styles.tile}>
+          <Icon color={colors.white} icon={Lock} size={40} />
         </View>
         <View style={styles.textBlock}>
           <Text

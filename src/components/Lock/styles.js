@@ -17,8 +17,11 @@ export default StyleSheet.create({
     justifyContent: 'center',
     gap: 28,
   },
-  halo: {padding: 28, borderRadius: 64, backgroundColor: colors.navyRaised},
-  tile: {padding: 20, borderRadius: radii.sheet, backgroundColor: colors.navy},
+  tile: {
+    padding: 24,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.navyRaised,
+  },
   textBlock: {maxWidth: 520, gap: 8},
   text: {textAlign: 'center'},
   actions: {width: '100%', maxWidth: 300, gap: 12},

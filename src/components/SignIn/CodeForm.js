@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Banner} from 'common/Banner/Banner';
 import {Button} from 'common/Button/Button';
+import {Text} from 'common/Text/Text';
 import {CODE_LENGTH} from 'domain/account';
 import {useCountdown} from 'hooks/useCountdown';
 import {useRequest} from 'hooks/useRequest';
@@ -11,6 +12,7 @@ import {useServices} from 'hooks/useServices';
 import {ApiErrorCode} from 'http/apiError';
 import strings from 'localization/strings';
 import {codeVerified} from 'store/account/slice';
+import {colors} from 'theme/colors';
 import {CodeInput} from './CodeInput';
 import {RequestErrorBanner} from './RequestErrorBanner';
 import styles from './styles';
@@ -84,18 +86,21 @@ export function CodeForm({serverUrl, email}) {
           variant="accent"
         />
       )}
-      <Button
-        isDisabled={mustWaitToResend}
-        isLoading={resending.isPending}
-        label={
-          mustWaitToResend
-            ? strings.account.resendIn(resendSeconds)
-            : strings.account.resend
-        }
-        onPress={() => resending.mutate()}
-        style={styles.button}
-        variant={isBlocked ? 'accent' : 'outline'}
-      />
+      {mustWaitToResend ? (
+        <View style={[styles.button, styles.countdown]}>
+          <Text color={colors.secondaryText}>
+            {strings.account.resendIn(resendSeconds)}
+          </Text>
+        </View>
+      ) : (
+        <Button
+          isLoading={resending.isPending}
+          label={strings.account.resend}
+          onPress={() => resending.mutate()}
+          style={styles.button}
+          variant={isBlocked ? 'accent' : 'outline'}
+        />
+      )}
     </View>
   );
 }

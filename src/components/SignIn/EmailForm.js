@@ -53,6 +53,7 @@ export function EmailForm({
         error={isFieldError && describeApiError(error)}
         icon={Mail}
         inputMode="email"
+        inputStyle={styles.emailInput}
         label={strings.account.email}
         onChangeText={text => {
           onChangeText(text);

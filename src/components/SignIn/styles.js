@@ -5,6 +5,9 @@ import {radii} from 'theme/metrics';
 export default StyleSheet.create({
   form: {gap: 16},
   button: {minHeight: 48},
+  countdown: {alignItems: 'center', justifyContent: 'center'},
+  // With its border, the field is as tall as the button.
+  emailInput: {minHeight: 44},
   boxes: {flexDirection: 'row', gap: 8},
   box: {
     flex: 1,

@@ -5,11 +5,19 @@ import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {colors} from 'theme/colors';
 import {MarkedPage} from './MarkedPage';
-import styles from './styles';
+import styles, {PITCH_END} from './styles';
+
+// MarkedPage with a margin at its right.
+const PAGE_WIDTH = 630;
+// The narrowest window in which MarkedPage fits below the pitch unscaled.
+const FULL_SCALE_WIDTH = 1180;
 
 /** The navy half of Welcome: beside the form in landscape, above it otherwise. */
 export function Hero() {
-  const {isCompact, isNarrow} = useWindowLayout();
+  const {width, isCompact, isNarrow} = useWindowLayout();
+  const pageScale = isCompact
+    ? (width - PITCH_END) / PAGE_WIDTH
+    : Math.min(1, width / FULL_SCALE_WIDTH);
   return (
     <View
       style={[
@@ -39,7 +47,10 @@ export function Hero() {
       </View>
       {!isNarrow && (
         <View
-          style={isCompact ? styles.pageBesidePitch : styles.pageBelowPitch}>
+          style={[
+            isCompact ? styles.pageBesidePitch : styles.pageBelowPitch,
+            {transform: [{scale: pageScale}]},
+          ]}>
           <MarkedPage isExcerpt={isCompact} />
         </View>
       )}

@@ -86,7 +86,8 @@ function Alternatives({onServerPress}) {
 
 export function SignInPane() {
   const serverUrl = useSelector(selectServerUrl);
-  const [emailText, setEmailText] = useState('');
+  const previousEmail = useSelector(selectPreviousAccount)?.email ?? '';
+  const [emailText, setEmailText] = useState(null);
   const [codeRecipient, setCodeRecipient] = useState(null);
   const [isServerDialogOpen, setIsServerDialogOpen] = useState(false);
 
@@ -115,7 +116,7 @@ export function SignInPane() {
       />
       <PreviousLicence />
       <EmailForm
-        emailText={emailText}
+        emailText={emailText ?? previousEmail}
         onChangeText={setEmailText}
         onCodeSent={setCodeRecipient}
         onServerMissing={() => setIsServerDialogOpen(true)}

@@ -8,7 +8,7 @@ import styles from './styles';
 
 /** SignInPane keeps its position in the tree in both layouts, so rotating the tablet keeps typed text. */
 export function Welcome() {
-  const {isCompact} = useWindowLayout();
+  const {isCompact, isNarrow} = useWindowLayout();
   const {viewRef, overlapHeight} = useKeyboardOverlap();
   const isKeyboardOpen = overlapHeight > 0;
   return (
@@ -23,7 +23,10 @@ export function Welcome() {
           keyboardShouldPersistTaps="handled">
           {isCompact && !isKeyboardOpen && <Hero />}
           <View style={styles.formFrame}>
-            <SignInPane />
+            <View
+              style={[styles.formColumn, !isNarrow && styles.wideFormColumn]}>
+              <SignInPane />
+            </View>
           </View>
         </ScrollView>
       </View>

@@ -2,6 +2,8 @@ import {StyleSheet} from 'react-native';
 import {colors} from 'theme/colors';
 import {sizes} from 'theme/metrics';
 
+export const PITCH_END = 464;
+
 export default StyleSheet.create({
   screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.card},
   hero: {
@@ -18,13 +20,12 @@ export default StyleSheet.create({
   pitch: {maxWidth: 400, marginTop: 56, marginBottom: 32, gap: 12},
   narrowPitch: {marginTop: 16, marginBottom: 28},
   headline: {fontSize: 40, lineHeight: 48},
-  pageBelowPitch: {marginTop: 'auto'},
+  pageBelowPitch: {marginTop: 'auto', transformOrigin: 'left bottom'},
   pageBesidePitch: {
     position: 'absolute',
     bottom: 48,
-    left: 464,
+    left: PITCH_END,
     transformOrigin: 'left bottom',
-    transform: [{scale: 0.56}],
   },
   pane: {flex: 1},
   paneContent: {flexGrow: 1},
@@ -34,7 +35,9 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  form: {width: '100%', maxWidth: 378, gap: 24},
+  formColumn: {width: '100%'},
+  wideFormColumn: {maxWidth: 378},
+  form: {gap: 24},
   heading: {gap: 4},
   separator: {flexDirection: 'row', alignItems: 'center', gap: 8},
   rule: {flex: 1, height: 1, backgroundColor: colors.divider},

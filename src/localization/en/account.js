@@ -25,7 +25,7 @@ export default {
   sendCode: 'Send code',
   or: 'or',
   trySample: 'Try the sample matter',
-  noTracking: 'No ads, analytics or tracking. ·',
+  noTracking: 'No ads, analytics or tracking ·',
   previousLicence: (email, status) => `${email}: ${status}`,
 
   checkEmail: 'Check your e-mail',
@@ -33,7 +33,7 @@ export default {
     `Enter the six-digit code that we sent to ${email}. It is valid for 10 minutes.`,
   code: 'Six-digit code',
   resend: 'Send a new code',
-  resendIn: seconds => `Send a new code in ${seconds} s`,
+  resendIn: seconds => `You can ask for a new code in ${seconds} s.`,
   codeResent: 'We sent a new code. The earlier one no longer works.',
   changeEmail: 'Use another address',
 

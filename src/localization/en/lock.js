@@ -15,7 +15,7 @@ export default {
     'Asked for when the matter opens, and after a minute in the background.',
   notEnrolled:
     'To lock a matter, first set up a fingerprint or face in this tablet’s settings.',
-  turnedOn: 'Locked. Opening it now needs your fingerprint, face or passcode.',
+  turnedOn: 'Locked. Open it with your fingerprint, face or passcode.',
   turnedOff: 'The lock is off.',
   /** By ErrorCode. */
   errors: {
