@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
@@ -33,9 +34,12 @@ function DraftFields({draft}) {
   });
   return (
     <View style={styles.fields}>
+      <Text numberOfLines={2} weight="semibold">
+        {draft.fileName}
+      </Text>
       <View>
-        <Text numberOfLines={2} weight="medium">
-          {draft.fileName}
+        <Text variant="caption" weight="medium">
+          {text.kind}
         </Text>
         <ChipGroup
           label={text.kind}
@@ -98,8 +102,10 @@ export function DraftEditor({drafts}) {
             />
           </View>
           <Button
+            icon={X}
             label={text.leaveOut}
             onPress={() => dispatch(draftLeftOut())}
+            style={styles.leaveOutButton}
             variant="plain"
           />
         </View>

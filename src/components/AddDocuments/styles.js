@@ -3,7 +3,15 @@ import {colors} from 'theme/colors';
 import {radii} from 'theme/metrics';
 
 export default StyleSheet.create({
-  tabs: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  tabs: {
+    paddingBottom: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  leaveOutButton: {paddingHorizontal: 0},
   tabList: {flex: 1},
   editor: {flexDirection: 'row', gap: 20},
   preview: {width: 180, alignItems: 'center', gap: 4},

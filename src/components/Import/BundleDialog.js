@@ -81,7 +81,7 @@ function Content({status, summary, steps, currentStep}) {
   }
   const changes = summary?.changes;
   if (status === 'succeeded') {
-    const messages = [text.ready(summary), changes && text.workKept];
+    const messages = [text.ready, changes && text.workKept];
     return (
       <>
         {changes && <ChangeList changes={changes} />}
@@ -92,12 +92,12 @@ function Content({status, summary, steps, currentStep}) {
   if (status === 'confirmation') {
     return (
       <>
-        <ChangeList changes={changes} />
         <Banner
           icon={TriangleAlert}
           message={`${text.sameRevision(summary.revision)} ${text.workKept}`}
           tone="warning"
         />
+        <ChangeList changes={changes} />
       </>
     );
   }

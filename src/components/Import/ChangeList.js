@@ -14,13 +14,16 @@ export function ChangeList({changes}) {
   if (kinds.length === 0) {
     return <Text color={colors.secondaryText}>{text.sameDocuments}</Text>;
   }
-  return kinds.map(kind => (
-    <View accessible key={kind} style={styles.change}>
-      <Text style={styles.changeHeading} weight="medium">
+  return kinds.map((kind, index) => (
+    <View
+      accessible
+      key={kind}
+      style={[styles.change, index > 0 && styles.dividedChange]}>
+      <Text color={colors.secondaryText} style={styles.changeHeading}>
         {text.changeHeadings[kind]}
       </Text>
       <View style={styles.fill}>
-        <Text>{text.names(changes[kind])}</Text>
+        <Text weight="medium">{text.names(changes[kind])}</Text>
         {text.changeNotes[kind] && (
           <Text color={colors.secondaryText} variant="caption">
             {text.changeNotes[kind]}

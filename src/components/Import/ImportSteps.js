@@ -48,7 +48,7 @@ export function StepRow({step, progress, isActive}) {
         {total > 0 && (
           <Text color={colors.secondaryText} variant="caption">
             {isDone
-              ? format(total)
+              ? text.steps[step].total(total)
               : text.progress(format(completed), format(total))}
           </Text>
         )}

@@ -8,7 +8,6 @@ import {Dialog} from 'common/Dialog/Dialog';
 import {TextField} from 'common/TextField/TextField';
 import strings from 'localization/strings';
 import {importCancelled, passphraseSubmitted} from 'store/bundleImport/slice';
-import styles from './styles';
 
 const text = strings.bundleImport;
 
@@ -49,6 +48,11 @@ export function PassphraseDialog({fileName, passphraseState}) {
         autoComplete="off"
         autoCorrect={false}
         autoFocus
+        button={{
+          icon: isVisible ? EyeOff : Eye,
+          label: isVisible ? text.hidePassphrase : text.showPassphrase,
+          onPress: () => setIsVisible(!isVisible),
+        }}
         error={passphraseState === 'wrong' && text.wrongPassphrase}
         icon={KeyRound}
         label={text.passphrase}
@@ -59,13 +63,6 @@ export function PassphraseDialog({fileName, passphraseState}) {
         spellCheck={false}
         submitBehavior="submit"
         value={passphrase}
-      />
-      <Button
-        icon={isVisible ? EyeOff : Eye}
-        label={isVisible ? text.hidePassphrase : text.showPassphrase}
-        onPress={() => setIsVisible(!isVisible)}
-        style={styles.inlineButton}
-        variant="plain"
       />
     </Dialog>
   );

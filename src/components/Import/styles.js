@@ -20,6 +20,11 @@ export default StyleSheet.create({
   stepRow: {flexDirection: 'row', alignItems: 'center', gap: STEP_GAP},
   stepProgress: {marginLeft: sizes.icon + STEP_GAP},
   change: {flexDirection: 'row', gap: 12},
+  dividedChange: {
+    marginTop: -4,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   changeHeading: {width: 108},
-  inlineButton: {alignSelf: 'flex-start', marginTop: -8, paddingHorizontal: 0},
 });

@@ -19,10 +19,18 @@ export default {
   revision: revision => `revision ${revision}`,
   steps: {
     read: {active: 'Reading the file', done: 'File read'},
-    decrypt: {active: 'Decrypting', done: 'Decrypted'},
-    unpack: {active: 'Unpacking', done: 'Unpacked'},
-    verify: {active: 'Checking every exhibit', done: 'Every exhibit checked'},
-    index: {active: 'Preparing search', done: 'Search prepared'},
+    decrypt: {active: 'Decrypting', done: 'Decrypted', total: formatByteSize},
+    unpack: {active: 'Unpacking', done: 'Unpacked', total: formatByteSize},
+    verify: {
+      active: 'Checking every exhibit',
+      done: 'Every exhibit checked',
+      total: count => formatCount(count, 'document'),
+    },
+    index: {
+      active: 'Preparing search',
+      done: 'Search prepared',
+      total: count => formatCount(count, 'page'),
+    },
   },
   progress: (completed, total) => `${completed} of ${total}`,
   cancelling: 'Cancelling',
@@ -45,7 +53,7 @@ export default {
   changeNotes: {
     replaced:
       'Markings on the earlier version are not presented until you confirm them.',
-    withdrawn: 'Any with your work on them stay, labelled as withdrawn.',
+    withdrawn: 'An exhibit with your work on it stays, labelled as withdrawn.',
   },
   names: names =>
     names.length > MAX_LISTED_NAMES
@@ -57,8 +65,7 @@ export default {
     updated: 'Matter updated',
     unchanged: 'Already on this tablet',
   },
-  ready: ({exhibitCount, pageCount}) =>
-    `${formatCount(exhibitCount, 'exhibit')} and ${formatCount(pageCount, 'page')}, checked and ready without a connection.`,
+  ready: 'Checked, and ready without a connection.',
   unchanged: 'This is the bundle you already have. Nothing has changed.',
   openMatter: 'Open matter',
   sameRevision: revision =>

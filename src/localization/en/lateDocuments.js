@@ -21,15 +21,15 @@ export default {
   previewFailed: 'No preview',
   leaveOut: 'Leave out',
   kind: 'Add as',
-  kinds: {exhibit: 'Exhibit', brief: 'Submission'},
+  kinds: {exhibit: 'Exhibit', brief: 'Brief'},
   label: 'Label',
-  labelExample: 'C-41',
+  labelExample: 'e.g. C-41',
   title: 'Title',
   date: 'Date (optional)',
-  dateExample: '9 March 2022',
+  dateExample: 'e.g. 9 March 2022',
   /** By field, then by the error code of `parseDrafts`. */
   errors: {
-    kind: {duplicate: 'This submission is already in the matter.'},
+    kind: {duplicate: 'This brief is already in the matter.'},
     labelText: {
       invalid: 'Enter a label such as C-41 or R-7a.',
       duplicate: 'Another exhibit has this label.',
