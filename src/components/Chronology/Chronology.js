@@ -72,6 +72,7 @@ export function Chronology() {
       ),
     [documents, partyFilter],
   );
+  const hasExhibits = documents.some(({kind}) => kind === 'exhibit');
   const headerIndices = useMemo(
     () => headers.map(header => header.rowIndex),
     [headers],
@@ -101,11 +102,13 @@ export function Chronology() {
         />
       }
       controls={
-        <PartyFilterChips
-          includesBriefs={false}
-          onChange={setPartyFilter}
-          value={partyFilter}
-        />
+        hasExhibits && (
+          <PartyFilterChips
+            includesBriefs={false}
+            onChange={setPartyFilter}
+            value={partyFilter}
+          />
+        )
       }
       summary={formatNumber(rows.length - headers.length)}
       title={strings.matter.tabs.chronology}>

@@ -15,7 +15,7 @@ export default StyleSheet.create({
     backgroundColor: colors.card,
   },
   headerRule: {flex: 1, height: 1, backgroundColor: colors.divider},
-  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
   tile: {
     minWidth: 48,
     minHeight: 48,
@@ -26,7 +26,11 @@ export default StyleSheet.create({
     borderWidth: 1,
   },
   fullDate: {borderColor: colors.controlBorder, backgroundColor: colors.card},
-  partialDate: {borderColor: colors.secondaryText, borderStyle: 'dashed'},
+  partialDate: {
+    borderColor: colors.controlBorder,
+    borderStyle: 'dashed',
+    backgroundColor: colors.canvas,
+  },
   day: {marginBottom: -4},
   description: {flex: 1, gap: 2},
   details: {

@@ -22,7 +22,7 @@ import styles from './styles';
 const renderRow = ({item}) => <ResultRow result={item} />;
 const getRowKey = result => result.key;
 
-function NoResults({criteria: {query, partyFilter}}) {
+function NoResults({partyFilter}) {
   const dispatch = useDispatch();
   const hasUnreadPages = useSelector(state => {
     const {pending, cleared} = selectOcrCounts(state, selectMatterId(state));
@@ -30,7 +30,7 @@ function NoResults({criteria: {query, partyFilter}}) {
   });
   const {noResults, noResultsYet, noFilteredResults} = strings.search;
   const isFiltered = partyFilter !== PartyFilter.ALL;
-  const message = hasUnreadPages ? noResultsYet(query) : noResults(query);
+  const message = hasUnreadPages ? noResultsYet : noResults;
   return (
     <EmptyState
       icon={SearchX}
@@ -76,7 +76,7 @@ export function SearchResults() {
     return <LoadingState message={strings.search.searching} />;
   }
   if (results.length === 0) {
-    return <NoResults criteria={criteria} />;
+    return <NoResults partyFilter={criteria.partyFilter} />;
   }
   return (
     <PanelList
