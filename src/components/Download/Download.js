@@ -46,6 +46,7 @@ function EmptyList({query}) {
     return (
       <EmptyState
         icon={CloudOff}
+        isLarge
         message={strings.download.offline}
         title={strings.download.offlineTitle}>
         {mattersButton}
@@ -56,6 +57,7 @@ function EmptyList({query}) {
     return (
       <EmptyState
         icon={LogIn}
+        isLarge
         message={strings.account.signInNeeded}
         title={strings.download.signInTitle}>
         <Button
@@ -74,6 +76,7 @@ function EmptyList({query}) {
       <EmptyState
         icon={CloudAlert}
         isError
+        isLarge
         message={describeApiError(query.error)}
         title={strings.download.listFailedTitle}>
         <Button
@@ -86,6 +89,7 @@ function EmptyList({query}) {
   return (
     <EmptyState
       icon={CloudDownload}
+      isLarge
       message={strings.download.empty}
       title={strings.download.emptyTitle}>
       {mattersButton}
@@ -130,8 +134,9 @@ export function Download() {
         />
       }
       subtitle={
-        listedMatters.length > 0 &&
-        strings.download.summary(listedMatters.length)
+        listedMatters.length > 0
+          ? strings.download.summary(listedMatters.length)
+          : strings.download.subtitle
       }
       title={strings.app.download}>
       {serverMatters.length === 0 ? (

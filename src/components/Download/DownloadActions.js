@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {ConfirmDialog} from 'common/Dialog/ConfirmDialog';
+import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {
   downloadCancelled,
@@ -80,9 +81,10 @@ function DiscardButton({download: {serverMatter, receivedBytes}}) {
         <ConfirmDialog
           confirmLabel={label}
           isDestructive
-          message={strings.download.discardMessage(title, receivedBytes)}
+          message={strings.download.discardMessage(receivedBytes)}
           onCancel={() => setIsConfirming(false)}
           onConfirm={discardDownload}
+          overline={title}
           title={strings.download.discardTitle}
         />
       )}
@@ -93,6 +95,7 @@ function DiscardButton({download: {serverMatter, receivedBytes}}) {
 export function DownloadActions(props) {
   const {serverMatter, download} = props;
   const dispatch = useDispatch();
+  const {isNarrow} = useWindowLayout();
   const {action, ...buttonProps} = getMainButton(props);
   return (
     <View style={styles.actions}>
@@ -106,7 +109,7 @@ export function DownloadActions(props) {
           serverMatter.title,
         )}
         onPress={() => dispatch(action)}
-        style={styles.mainButton}
+        style={[styles.mainButton, isNarrow && styles.narrowMainButton]}
       />
     </View>
   );

@@ -58,6 +58,7 @@ export function DownloadProgress({download}) {
         <Banner
           icon={TriangleAlert}
           message={describeFailure(failure)}
+          style={styles.failure}
           tone="error"
         />
       )}

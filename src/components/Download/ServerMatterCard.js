@@ -43,6 +43,15 @@ export function ServerMatterCard({serverMatter, canDownload}) {
     matter => matter.id === id,
   );
   const syncProblem = useSelector(state => selectSyncProblem(state, id));
+  const actions = (
+    <DownloadActions
+      canDownload={canDownload}
+      download={download}
+      isKeyMissing={syncProblem === SyncErrorCode.KEY_MISSING}
+      serverMatter={serverMatter}
+      storedMatter={storedMatter}
+    />
+  );
   return (
     <View aria-label={title} role="listitem" style={styles.card}>
       <View style={styles.summary}>
@@ -69,13 +78,7 @@ export function ServerMatterCard({serverMatter, canDownload}) {
             </Text>
           </View>
         </View>
-        <DownloadActions
-          canDownload={canDownload}
-          download={download}
-          isKeyMissing={syncProblem === SyncErrorCode.KEY_MISSING}
-          serverMatter={serverMatter}
-          storedMatter={storedMatter}
-        />
+        {!isNarrow && actions}
       </View>
       {(download || storedMatter) && (
         <View style={styles.footer}>
@@ -89,6 +92,7 @@ export function ServerMatterCard({serverMatter, canDownload}) {
           )}
         </View>
       )}
+      {isNarrow && actions}
     </View>
   );
 }

@@ -11,7 +11,8 @@ const WRAPPING_ROW = {
 export default StyleSheet.create({
   list: {gap: 12},
   card: {
-    padding: 20,
+    paddingHorizontal: 20,
+    paddingVertical: 16,
     gap: 16,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -33,6 +34,8 @@ export default StyleSheet.create({
   badge: {maxWidth: '100%'},
   actions: {...WRAPPING_ROW, maxWidth: '100%', gap: 12},
   mainButton: {minWidth: 136},
+  narrowMainButton: {flexGrow: 1},
+  failure: {marginTop: 4},
   footer: {
     paddingTop: 12,
     gap: 8,

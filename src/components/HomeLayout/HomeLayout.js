@@ -29,6 +29,7 @@ function RouteItem({routeName, icon, label}) {
 /** The frame of Matters, Download and Settings: their rail, a heading, and scrolling `children`. */
 export function HomeLayout({title, subtitle, actions, children}) {
   const {isNarrow} = useWindowLayout();
+  const subtitleText = <Text color={colors.secondaryText}>{subtitle}</Text>;
   return (
     <View style={styles.screen}>
       <Rail
@@ -57,14 +58,17 @@ export function HomeLayout({title, subtitle, actions, children}) {
             isNarrow && styles.narrowContent,
           ]}
           keyboardShouldPersistTaps="handled">
-          <View style={styles.header}>
-            <View style={styles.heading}>
-              <Text role="heading" variant="display">
-                {title}
-              </Text>
-              {subtitle && <Text color={colors.secondaryText}>{subtitle}</Text>}
+          <View style={styles.headerBlock}>
+            <View style={styles.header}>
+              <View style={styles.heading}>
+                <Text role="heading" variant="display">
+                  {title}
+                </Text>
+                {!isNarrow && subtitleText}
+              </View>
+              {actions && <View style={styles.actions}>{actions}</View>}
             </View>
-            {actions && <View style={styles.actions}>{actions}</View>}
+            {isNarrow && subtitleText}
           </View>
           {children}
         </ScrollView>

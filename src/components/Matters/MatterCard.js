@@ -83,7 +83,7 @@ export function MatterCard({matter}) {
         <View style={styles.badgeRow}>
           {badgeText !== '' && <Badge style={styles.badge} text={badgeText} />}
         </View>
-        <Text numberOfLines={3} style={styles.title} variant="heading">
+        <Text numberOfLines={4} style={styles.title} variant="heading">
           {matter.title}
         </Text>
         {updateAction && (
@@ -93,7 +93,7 @@ export function MatterCard({matter}) {
             tone="info"
           />
         )}
-        <SyncProblem matter={matter} style={styles.notice} />
+        <SyncProblem matter={matter} style={styles.problem} />
         <Text color={colors.secondaryText} style={styles.contents}>
           {strings.matters.contents(matter)}
         </Text>

@@ -12,7 +12,11 @@ export function MatterGrid({matters}) {
     1,
     Math.floor((width - sizes.rail) / MIN_COLUMN_WIDTH),
   );
-  const cellStyle = [styles.cell, {width: `${100 / columnCount}%`}];
+  const cellStyle = [
+    styles.cell,
+    columnCount > 1 && styles.cellInRow,
+    {width: `${100 / columnCount}%`},
+  ];
   return (
     <View role="list" style={styles.grid}>
       {matters.map(matter => (

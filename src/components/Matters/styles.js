@@ -7,9 +7,10 @@ const CELL_PADDING = 10;
 export default StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING},
   cell: {padding: CELL_PADDING},
+  cellInRow: {minHeight: 228 + 2 * CELL_PADDING},
+  emptyActions: {width: 300, maxWidth: '100%', gap: 12},
   card: {
     flexGrow: 1,
-    minHeight: 228,
     padding: 20,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -30,6 +31,13 @@ export default StyleSheet.create({
   },
   title: {marginVertical: 12, fontSize: 18, lineHeight: 25},
   notice: {marginBottom: 12, alignSelf: 'flex-start'},
+  problem: {
+    marginBottom: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: radii.chip,
+    backgroundColor: colors.errorBackground,
+  },
   contents: {marginTop: 'auto', fontSize: 13},
   footer: {
     marginTop: 12,
@@ -41,6 +49,6 @@ export default StyleSheet.create({
     justifyContent: 'space-between',
     gap: 12,
   },
-  status: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4},
+  status: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
   statusText: {flexShrink: 1},
 });

@@ -1,13 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import Bug from 'lucide-react-native/icons/bug';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {Button} from 'common/Button/Button';
 import {useServices} from 'hooks/useServices';
 import strings from 'localization/strings';
 import {Routes} from 'navigation/routes';
 import {
+  SettingsButtonRow,
   SettingsCard,
   SettingsDivider,
   SettingsRow,
@@ -38,12 +40,17 @@ export function AboutSection() {
         <SettingsRow
           description={strings.settings.version(device.appVersion)}
           icon={Info}
-          title={strings.common.appName}>
-          <Button
-            label={strings.settings.notices}
-            onPress={() => navigation.navigate(Routes.NOTICES)}
-          />
-        </SettingsRow>
+          title={strings.common.appName}
+        />
+        <SettingsDivider />
+        <SettingsButtonRow
+          aria-label={strings.settings.notices}
+          chevronIcon={ChevronRight}
+          description={strings.settings.noticesSummary}
+          icon={ScrollText}
+          onPress={() => navigation.navigate(Routes.NOTICES)}
+          title={strings.settings.notices}
+        />
       </SettingsCard>
     </SettingsSection>
   );

@@ -66,7 +66,7 @@ function LicenceRow() {
   const status = describeLicence(record);
   return (
     <SettingsRow
-      description={isAddon ? status : `${status} ${lastCheck}`}
+      description={isAddon ? status : `${status}\n${lastCheck}`}
       icon={KeyRound}
       title={strings.licence.types[licence.type]}>
       <Button

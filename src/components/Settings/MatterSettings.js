@@ -4,20 +4,20 @@ import FolderClosed from 'lucide-react-native/icons/folder-closed';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
-import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Button} from 'common/Button/Button';
-import {Icon} from 'common/Icon/Icon';
-import {Touchable} from 'common/Touchable/Touchable';
 import {LockSwitch} from 'components/Lock/LockSwitch';
 import {RecognizedTextRow} from 'components/Ocr/RecognizedTextRow';
 import {SharingSwitch} from 'components/Sharing/SharingSwitch';
 import {formatByteSize} from 'localization/format';
 import strings from 'localization/strings';
 import {matterDeleteRequested} from 'store/matters/slice';
-import {colors} from 'theme/colors';
-import {SettingsCard, SettingsDivider, SettingsRow} from './SettingsCard';
-import styles from './styles';
+import {
+  SettingsButtonRow,
+  SettingsCard,
+  SettingsDivider,
+  SettingsRow,
+} from './SettingsCard';
 
 function StorageRow({matter}) {
   const dispatch = useDispatch();
@@ -31,6 +31,7 @@ function StorageRow({matter}) {
         icon={Trash}
         label={strings.matters.delete}
         onPress={() => dispatch(matterDeleteRequested(matter.id))}
+        variant="dangerOutline"
       />
     </SettingsRow>
   );
@@ -41,28 +42,27 @@ export function MatterSettings({matter, isInitiallyExpanded}) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <SettingsCard label={matter.title}>
-      <Touchable
+      <SettingsButtonRow
         aria-expanded={isExpanded}
+        chevronIcon={isExpanded ? ChevronUp : ChevronDown}
+        description={strings.matters.contents(matter)}
+        icon={matter.locked ? Lock : FolderClosed}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.disclosure}>
-        <View style={styles.rowText}>
-          <SettingsRow
-            description={strings.matters.contents(matter)}
-            icon={matter.locked ? Lock : FolderClosed}
-            title={matter.title}
-          />
-        </View>
-        <Icon
-          color={colors.secondaryText}
-          icon={isExpanded ? ChevronUp : ChevronDown}
-        />
-      </Touchable>
+        title={matter.title}
+      />
       {isExpanded && (
         <>
           <SettingsDivider />
           <LockSwitch matter={matter} />
-          <SharingSwitch matter={matter} />
+          <SettingsDivider />
+          {matter.source !== 'sample' && (
+            <>
+              <SharingSwitch matter={matter} />
+              <SettingsDivider />
+            </>
+          )}
           <RecognizedTextRow matter={matter} />
+          <SettingsDivider />
           <StorageRow matter={matter} />
         </>
       )}

@@ -4,9 +4,21 @@ import {useSelector} from 'react-redux';
 import {useServices} from 'hooks/useServices';
 import {formatByteSize} from 'localization/format';
 import strings from 'localization/strings';
-import {selectMatters} from 'store/matters/slice';
+import {selectMatters, selectMattersStatus} from 'store/matters/slice';
 import {MatterSettings} from './MatterSettings';
 import {SettingsCard, SettingsRow, SettingsSection} from './SettingsCard';
+
+const EMPTY_ROWS_BY_STATUS = {
+  loading: {title: strings.matters.loading},
+  failed: {
+    title: strings.matters.loadFailedTitle,
+    description: strings.settings.loadFailedHelp,
+  },
+  ready: {
+    title: strings.settings.noMatters,
+    description: strings.settings.noMattersHelp,
+  },
+};
 
 function useStorageSummary(matters) {
   const {fileSystem} = useServices();
@@ -27,16 +39,13 @@ function useStorageSummary(matters) {
 
 export function MattersSection() {
   const matters = useSelector(selectMatters);
+  const status = useSelector(selectMattersStatus);
   const summary = useStorageSummary(matters);
   return (
     <SettingsSection summary={summary || null} title={strings.settings.matters}>
       {matters.length === 0 && (
         <SettingsCard>
-          <SettingsRow
-            description={strings.settings.noMattersHelp}
-            icon={FolderClosed}
-            title={strings.settings.noMatters}
-          />
+          <SettingsRow icon={FolderClosed} {...EMPTY_ROWS_BY_STATUS[status]} />
         </SettingsCard>
       )}
       {matters.map((matter, index) => (

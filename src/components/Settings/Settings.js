@@ -11,7 +11,9 @@ import styles from './styles';
 export function Settings() {
   const {isCompact} = useWindowLayout();
   return (
-    <HomeLayout title={strings.app.settings}>
+    <HomeLayout
+      subtitle={strings.settings.subtitle}
+      title={strings.app.settings}>
       <SignInNeededBanner />
       <View style={[styles.column, !isCompact && styles.columns]}>
         <View style={[styles.column, !isCompact && styles.mainColumn]}>

@@ -1,6 +1,8 @@
 import {View} from 'react-native';
 import {Icon} from 'common/Icon/Icon';
 import {Text} from 'common/Text/Text';
+import {Touchable} from 'common/Touchable/Touchable';
+import {useWindowLayout} from 'hooks/useWindowLayout';
 import {colors} from 'theme/colors';
 import styles from './styles';
 
@@ -32,9 +34,10 @@ export function SettingsDivider() {
 
 /** A title and description, with an optional icon before them and a control (`children`) after. */
 export function SettingsRow({icon, title, description, children}) {
+  const {isNarrow} = useWindowLayout();
   return (
-    <View style={styles.row}>
-      <View style={styles.rowContent}>
+    <View style={isNarrow ? styles.stackedRow : styles.row}>
+      <View style={[styles.rowContent, !isNarrow && styles.wideRowContent]}>
         {icon && (
           <View style={styles.iconTile}>
             <Icon color={colors.navy} icon={icon} />
@@ -51,5 +54,23 @@ export function SettingsRow({icon, title, description, children}) {
       </View>
       {children}
     </View>
+  );
+}
+
+/** A SettingsRow that is a button as a whole, with `chevronIcon` at its end. */
+export function SettingsButtonRow({
+  icon,
+  title,
+  description,
+  chevronIcon,
+  ...touchableProps
+}) {
+  return (
+    <Touchable style={styles.buttonRow} {...touchableProps}>
+      <View style={styles.rowText}>
+        <SettingsRow description={description} icon={icon} title={title} />
+      </View>
+      <Icon color={colors.secondaryText} icon={chevronIcon} />
+    </Touchable>
   );
 }

@@ -23,7 +23,7 @@ export default StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  card: {...CARD, paddingHorizontal: 20, paddingVertical: 16, gap: 16},
+  card: {...CARD, paddingHorizontal: 20, paddingVertical: 16, gap: 12},
   divider: {height: 1, backgroundColor: colors.divider},
   row: {
     minHeight: sizes.touchTarget,
@@ -33,14 +33,10 @@ export default StyleSheet.create({
     alignContent: 'center',
     gap: 12,
   },
-  rowContent: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 240,
-    flexDirection: 'row',
-    gap: 12,
-  },
-  rowText: {flex: 1},
+  stackedRow: {minHeight: sizes.touchTarget, justifyContent: 'center', gap: 12},
+  rowContent: {flexDirection: 'row', gap: 12},
+  wideRowContent: {flexGrow: 1, flexShrink: 1, flexBasis: 240},
+  rowText: {flex: 1, justifyContent: 'center'},
   iconTile: {
     width: 40,
     height: 40,
@@ -49,7 +45,7 @@ export default StyleSheet.create({
     borderRadius: radii.chip,
     backgroundColor: colors.canvas,
   },
-  disclosure: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  buttonRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
   noticesScreen: {flex: 1, padding: 24, alignItems: 'center', gap: 20},
   noticesHeader: {
     ...NOTICES_COLUMN,

@@ -18,9 +18,10 @@ export function SharingDialog() {
   return (
     <ConfirmDialog
       confirmLabel={strings.sharing.confirm}
-      message={strings.sharing.confirmMessage(matter.title)}
+      message={strings.sharing.confirmMessage}
       onCancel={() => dispatch(sharingDeclined())}
       onConfirm={() => dispatch(sharingConfirmed())}
+      overline={matter.title}
       title={strings.sharing.confirmTitle}>
       <Banner
         icon={CloudUpload}

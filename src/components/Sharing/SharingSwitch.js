@@ -36,12 +36,9 @@ function SyncDetails({matter}) {
   );
 }
 
-/** The sharing toggle of Settings, with the sync state while it is on. The sample has none. */
+/** The sharing toggle of Settings, with the sync state while it is on. */
 export function SharingSwitch({matter}) {
   const dispatch = useDispatch();
-  if (matter.source === 'sample') {
-    return null;
-  }
   return (
     <View style={styles.setting}>
       <SwitchRow

@@ -41,7 +41,7 @@ export function SyncProblem({matter, style}) {
     return null;
   }
   return (
-    <Text color={colors.error} style={style} variant="caption">
+    <Text style={style} variant="caption">
       {strings.sharing.problems[code] ?? strings.sharing.unexpectedProblem}
     </Text>
   );

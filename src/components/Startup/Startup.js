@@ -15,21 +15,24 @@ export function Startup() {
 
   if (status === 'failed' || status === 'newerVersion') {
     return (
-      <EmptyState
-        icon={DatabaseZap}
-        isError
-        message={
-          status === 'failed'
-            ? strings.app.openFailed
-            : strings.app.newerDatabase
-        }
-        title={strings.app.openFailedTitle}>
-        <Button
-          label={strings.common.tryAgain}
-          onPress={() => dispatch(workspaceRequested({id, userId}))}
-          variant="accent"
-        />
-      </EmptyState>
+      <View style={styles.failure}>
+        <EmptyState
+          icon={DatabaseZap}
+          isError
+          isLarge
+          message={
+            status === 'failed'
+              ? strings.app.openFailed
+              : strings.app.newerDatabase
+          }
+          title={strings.app.openFailedTitle}>
+          <Button
+            label={strings.common.tryAgain}
+            onPress={() => dispatch(workspaceRequested({id, userId}))}
+            variant="accent"
+          />
+        </EmptyState>
+      </View>
     );
   }
   return (

@@ -1,6 +1,7 @@
 import {formatByteSize, formatCount, formatRecentDate} from '../format';
 
 export default {
+  subtitle: 'Matters on your firm’s server',
   summary: count => `${formatCount(count, 'matter')} on your firm’s server`,
   loading: 'Asking your firm’s server',
   refresh: 'Refresh',
@@ -9,7 +10,7 @@ export default {
   offlineTitle: 'You are offline',
   offline:
     'Downloading needs a connection. The matters on this tablet work without one.',
-  listFailedTitle: 'The server’s matters could not be listed',
+  listFailedTitle: 'The list could not be loaded',
   signInTitle: 'Sign in to see your firm’s matters',
   showMatters: 'Go to Matters',
 
@@ -42,8 +43,8 @@ export default {
   open: 'Open',
   actionLabel: (action, title) => `${action}: ${title}`,
   discardTitle: 'Discard this download?',
-  discardMessage: (title, byteCount) =>
-    `${formatByteSize(byteCount)} of ${title} would have to be downloaded again. No matter on this tablet changes.`,
+  discardMessage: byteCount =>
+    `You would have to download ${formatByteSize(byteCount)} again. The matters on this tablet stay as they are.`,
 
   /** By `error.code`. */
   failures: {

@@ -10,8 +10,10 @@ const LOCAL_WORK_NOUNS = {
 };
 
 export default {
+  subtitle: 'Kept on this tablet, for use without a connection',
   summary: count => `${count} on this tablet · ready without a connection`,
   loading: 'Loading your matters',
+  emptyTitle: 'Start with a bundle',
   empty: 'No matters yet — import a bundle or download from your server.',
   loadFailedTitle: 'Your matters could not be listed',
   loadFailed: 'Nothing has been deleted. Try again, or restart Adduce.',
@@ -38,7 +40,7 @@ export default {
         .filter(([key]) => counts[key] > 0)
         .map(([key, noun]) => formatCount(counts[key], noun)),
     )}. Deleted work cannot be recovered.`,
-  noLocalWork: 'None of your work exists only on this tablet.',
+  noLocalWork: 'None of your work will be lost.',
   deleted: 'Matter deleted',
   deleteFailed: 'The matter could not be deleted.',
 };

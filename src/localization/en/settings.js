@@ -1,4 +1,5 @@
 export default {
+  subtitle: 'Account, matters and privacy',
   account: 'Account and licence',
   server: serverUrl => `Firm server: ${serverUrl.replace('https://', '')}`,
   signOut: 'Sign out',
@@ -15,6 +16,7 @@ export default {
   noMatters: 'No matters yet',
   noMattersHelp:
     'Import or download a matter, and its sharing, lock and storage appear here.',
+  loadFailedHelp: 'Nothing has been deleted. Go to Matters to try again.',
   storage: 'Storage',
   matterSize: size => `Its documents take ${size}.`,
 
@@ -40,8 +42,8 @@ export default {
   about: 'About',
   version: version => `Version ${version}`,
   notices: 'Open-source notices',
-  noticesHelp:
-    'Adduce is built with this software. Tap a name to read its licence.',
+  noticesSummary: 'The software that Adduce is built with',
+  noticesHelp: 'Tap a name to read its licence.',
   noLicenceText: licence =>
     `Its authors publish it under the ${licence} licence, and include no separate text.`,
   backToSettings: 'Back to Settings',

@@ -21,10 +21,11 @@ export default {
   stop: 'Stop sharing',
   syncNow: 'Sync now',
   confirmTitle: 'Share your markings and notes?',
-  confirmMessage: title =>
-    `Every colleague on ${title} will see them, with your name, and you will see theirs. Hearing lists and the clock stay on this tablet.`,
+  confirmMessage:
+    'Every colleague on this matter will see them, with your name, and you will see theirs. Hearing lists and the clock stay on this tablet.',
   earlierWork: describeEarlierWork,
-  encrypted: 'They are encrypted on this tablet. The server cannot read them.',
+  encrypted:
+    'Your work is encrypted before it is sent. The server cannot read it.',
   confirm: 'Start sharing',
   stopped: 'Sharing is off. Colleagues keep what you have already shared.',
   changeFailed: 'Sharing could not be changed.',
