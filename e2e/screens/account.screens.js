@@ -59,6 +59,9 @@ test('sample offer', async ({app, page, capture}) => {
 test('licence', async ({app, page, capture, demoBundles}) => {
   await importMatter(app, demoBundles.editable);
   await capture('licence-trial');
+  await pressButton(page, 'Licence options');
+  await capture('licence-options');
+  await pressButton(page, 'Close');
 
   await app.advanceTime(15 * DAY_MS);
   await page.getByText('Your trial has ended.').waitFor();
@@ -72,6 +75,9 @@ test('licence', async ({app, page, capture, demoBundles}) => {
     .fill('AAAAA-BBBBB');
   await pressButton(page, 'Add licence');
   await capture('read-only-licence');
+
+  await app.setDeviceOptions({fontScale: 1.3});
+  await capture('read-only-licence-large-text');
 });
 
 test('lock', async ({app, page, capture, demoBundles}) => {
@@ -101,7 +107,9 @@ test('settings', async ({app, page, capture, demoBundles}) => {
   await app.callServer('revokeAllSessions');
   await app.callService('appState', 'setState', 'background');
   await app.callService('appState', 'setState', 'active');
-  await page.getByRole('button', {name: 'Sign in again'}).waitFor();
+  await page
+    .getByRole('button', {name: 'Sign in again'})
+    .scrollIntoViewIfNeeded();
   await capture('settings-sign-in-needed-large-text');
 
   await pressButton(page, 'Sign in again');

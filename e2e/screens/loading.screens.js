@@ -53,13 +53,19 @@ test('start-up', async ({app, page, capture}) => {
   await capture('startup-loading');
 });
 
-test('Matters and Download, loading', async ({app, page, capture}) => {
+test('Matters, Download and Settings, loading', async ({
+  app,
+  page,
+  capture,
+}) => {
   await interceptReads(page, /FROM Matter\b/);
   await stallService(page, 'backend', 'listMatters');
   await app.signIn();
   await capture('matters-loading');
   await pressButton(page, 'Download');
   await capture('download-loading');
+  await pressButton(page, 'Settings');
+  await capture('settings-loading');
 });
 
 test('Matter home, loading', async ({app, page, capture, demoBundles}) => {
@@ -86,4 +92,12 @@ test('hearing list, unreadable', async ({app, page, capture, demoBundles}) => {
   await openBundle(app, demoBundles.editable);
   await pressButton(page, 'Hearing list');
   await capture('hearing-list-error');
+});
+
+test('search, unreadable', async ({app, page, capture, demoBundles}) => {
+  await interceptReads(page, /\bMATCH\b/, {shouldFail: true});
+  await openBundle(app, demoBundles.editable);
+  await searchFor(page, 'thruster');
+  await page.getByText('Search did not finish').waitFor();
+  await capture('search-error');
 });

@@ -1,11 +1,6 @@
 import {EDITABLE_MATTER, ENCRYPTED_MATTER} from '../../dev/sample/matters.mjs';
 import {getButton} from '../support/buttons';
-import {
-  addDocuments,
-  chooseMatterAction,
-  createPdfUpload,
-  importBundle,
-} from '../support/matters';
+import {addDocuments, createPdfUpload, importBundle} from '../support/matters';
 import {expect, test} from '../support/scenes';
 import {openBundle} from '../support/viewer';
 
@@ -48,7 +43,9 @@ test('matters', async ({app, page, capture, demoBundles}) => {
   await waitForText(page, 'Read-only');
   await capture('matters');
 
-  await chooseMatterAction(page, EDITABLE_MATTER.title, 'Delete matter');
+  await getButton(page, `Actions for ${EDITABLE_MATTER.title}`).click();
+  await capture('matters-menu');
+  await page.getByRole('menuitem', {name: 'Delete matter'}).click();
   await waitForText(page, 'Delete this matter?');
   await capture('matters-delete');
   await getButton(page, 'Cancel').click();
@@ -90,6 +87,9 @@ test('import of a revision', async ({app, page, capture, demoBundles}) => {
   await app.openFile(demoBundles.editableRevision2);
   await waitForText(page, 'Matter updated');
   await capture('import-updated');
+  await app.setDeviceOptions({fontScale: 1.3});
+  await capture('import-updated-large-text');
+  await app.setDeviceOptions({fontScale: 1});
   await getButton(page, 'Done').click();
 
   await app.openFile(demoBundles.editableRevision2);
@@ -140,4 +140,6 @@ test('late documents', async ({app, page, capture, demoBundles}) => {
   await getButton(page, 'Add 3 documents').click();
   await waitForText(page, 'Another exhibit has this label.');
   await capture('add-documents-invalid');
+  await app.setDeviceOptions({fontScale: 1.3});
+  await capture('add-documents-large-text');
 });

@@ -81,6 +81,26 @@ test('download', async ({app, page, capture, demoBundles}) => {
   await capture('download-failed-large-text');
 });
 
+test('download, refused', async ({app, page, capture}) => {
+  await app.signIn();
+  await page.evaluate(() => {
+    const {backend} = window.preview.services;
+    const {listMatters} = backend;
+    backend.listMatters = () => {
+      backend.listMatters = listMatters;
+      return Promise.reject(new Error('injected failure of listMatters'));
+    };
+  });
+  await pressButton(page, 'Download');
+  await waitForText(page, 'The list could not be loaded');
+  await capture('download-error');
+
+  await app.callServer('revokeAllSessions');
+  await pressButton(page, 'Try again');
+  await waitForText(page, 'Sign in to see your firm’s matters');
+  await capture('download-sign-in-needed');
+});
+
 test('sharing', async ({app, page, capture, demoBundles}) => {
   test.slow();
   await app.signIn();
