@@ -21,7 +21,7 @@ test('imports a picked bundle and keeps it after a restart', async ({
     demoBundles.editable,
   );
   await expect(page.getByRole('dialog')).toContainText(
-    /29 exhibits and \d+ pages/,
+    /Bundle imported.*29exhibits/,
   );
   await app.reload();
 
@@ -46,6 +46,17 @@ test('asks again after a wrong passphrase', async ({
 
   await getButton(page, 'Open matter').click();
   await openPage(page, 'C-41', 1);
+});
+
+test('shows the passphrase on request', async ({app, page, demoBundles}) => {
+  await app.signIn();
+  await app.openFile(demoBundles.encrypted);
+  const field = page.getByLabel('Passphrase', {exact: true});
+  await expect(field).toHaveJSProperty('type', 'password');
+
+  await getButton(page, 'Show passphrase').click();
+
+  await expect(field).toHaveJSProperty('type', 'text');
 });
 
 test('shows what a revision changes, and updates the open matter', async ({

@@ -124,17 +124,21 @@ test('signs in again after the server rejects the token', async ({
   await expect(getMattersHeading(page)).toBeVisible();
 });
 
-test('shows the licence status on Welcome after signing out', async ({
-  app,
-  page,
-}) => {
-  await app.signIn();
-  await getButton(page, 'Settings').click();
+test.describe('Welcome after signing out', () => {
+  test.beforeEach(async ({app, page}) => {
+    await app.signIn();
+    await getButton(page, 'Settings').click();
+    await getButton(page, 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out').click();
+  });
 
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  test('shows the licence status', async ({page}) => {
+    await expect(
+      page.getByText(`${TEST_EMAIL}: Your trial ends in 14 days.`),
+    ).toBeVisible();
+  });
 
-  await expect(
-    page.getByText(`${TEST_EMAIL}: Your trial ends in 14 days.`),
-  ).toBeVisible();
+  test('fills in the previous address', async ({page}) => {
+    await expect(page.getByLabel('Work e-mail')).toHaveValue(TEST_EMAIL);
+  });
 });

@@ -135,6 +135,7 @@ test('late documents', async ({app, page, capture, demoBundles}) => {
     {name: 'R-40.pdf', mimeType: 'application/pdf', buffer: Buffer.from('x')},
   ]);
   await waitForText(page, 'R-40.pdf is damaged');
+  await page.getByTestId('pdf-preview').locator('img').waitFor();
   await capture('add-documents');
 
   await getButton(page, 'Add 3 documents').click();

@@ -20,7 +20,7 @@ export default StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  textBlock: {maxWidth: 380, gap: 4},
+  textBlock: {maxWidth: 480, gap: 4},
   text: {textAlign: 'center'},
   actions: {
     maxWidth: '100%',

@@ -101,7 +101,13 @@ function ConnectionBanner({error}) {
   const isOnline = useSelector(selectIsOnline);
   const needsSignIn = useSelector(selectNeedsSignIn);
   if (!isOnline) {
-    return <Banner icon={CloudOff} message={strings.download.offline} />;
+    return (
+      <Banner
+        icon={CloudOff}
+        message={strings.download.offline}
+        tone="warning"
+      />
+    );
   }
   if (needsSignIn) {
     return <SignInNeededBanner />;

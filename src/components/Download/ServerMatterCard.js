@@ -65,7 +65,9 @@ export function ServerMatterCard({serverMatter, canDownload}) {
           </View>
         )}
         <View style={styles.description}>
-          <Text variant="heading">{title}</Text>
+          <Text numberOfLines={4} variant="heading">
+            {title}
+          </Text>
           <View style={styles.details}>
             {caseNumber !== '' && (
               <Badge style={styles.badge} text={caseNumber} />

@@ -111,7 +111,11 @@ export function SignInPane() {
   return (
     <View style={styles.form}>
       <Heading
-        help={strings.account.signInHelp}
+        help={
+          previousEmail
+            ? strings.account.returningHelp
+            : strings.account.signInHelp
+        }
         title={strings.account.signIn}
       />
       <PreviousLicence />

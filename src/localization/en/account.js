@@ -20,6 +20,7 @@ export default {
   signIn: 'Sign in',
   signInHelp:
     'We’ll e-mail you a one-time code. Your first sign-in starts a 14-day trial.',
+  returningHelp: 'We’ll e-mail you a one-time code.',
   email: 'Work e-mail',
   emailPlaceholder: 'name@firm.com',
   sendCode: 'Send code',

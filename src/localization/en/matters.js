@@ -40,7 +40,7 @@ export default {
         .filter(([key]) => counts[key] > 0)
         .map(([key, noun]) => formatCount(counts[key], noun)),
     )}. Deleted work cannot be recovered.`,
-  noLocalWork: 'None of your work will be lost.',
+  noLocalWork: 'No markings or notes will be lost.',
   deleted: 'Matter deleted',
   deleteFailed: 'The matter could not be deleted.',
 };
