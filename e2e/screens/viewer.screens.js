@@ -1,3 +1,4 @@
+import {pressButton} from '../support/buttons';
 import {getPointIn} from '../support/input';
 import {expect, test} from '../support/scenes';
 import {
@@ -36,6 +37,13 @@ test('viewer', async ({app, page, capture}) => {
 
   await openPage(page, 'C-41', 3);
   await capture('viewer');
+
+  // Only a Viewer that is wider than the whole page offers it.
+  if (await page.getByRole('button', {name: 'Fit width'}).isVisible()) {
+    await pressButton(page, 'Fit width');
+    await capture('viewer-fit-width');
+    await pressButton(page, 'Fit page');
+  }
 
   await getGoToField(page).fill('C-4');
   await capture('go-to-suggestions');

@@ -2,7 +2,7 @@
  * Maps between a page and the view that shows it. Every function is a worklet.
  *
  * A point or region of a page is in fractions of the page before the user's rotation, so it means
- * the same on every screen. A null region is fit-to-page.
+ * the same on every screen. A null region is the fitted page: all of it, or its top at fit-to-width.
  *
  * @typedef {{scale: number, x: number, y: number}} Viewport View points per PDF point, and the
  *   position in the view of the rotated page's top-left corner.
@@ -15,10 +15,12 @@ export const WHOLE_PAGE = Object.freeze({x: 0, y: 0, width: 1, height: 1});
 
 const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 const FIT_TOLERANCE = 1.01;
+/** A smaller enlargement is not worth hiding the bottom of the page. */
+const MIN_WIDTH_FIT_GAIN = 1.3;
 
 /**
  * Describes one page in one view. `rotation` is clockwise degrees. The page is fitted to `frame`,
- * the view without its `insets`.
+ * the view without its `insets`. `fit` is 'page' or 'width'; 'width' applies only if `canFitWidth`.
  */
 export function createLayout({
   pageSize,
@@ -26,6 +28,7 @@ export function createLayout({
   rotation = 0,
   insets,
   maxZoom,
+  fit,
 }) {
   'worklet';
   const {top, right, bottom, left} = insets ?? NO_INSETS;
@@ -39,17 +42,19 @@ export function createLayout({
     rotation % 180 === 0
       ? pageSize
       : {width: pageSize.height, height: pageSize.width};
-  const fitScale = Math.min(
-    frame.width / rotatedSize.width,
-    frame.height / rotatedSize.height,
-  );
+  const widthScale = frame.width / rotatedSize.width;
+  const pageScale = Math.min(widthScale, frame.height / rotatedSize.height);
+  const canFitWidth = widthScale >= pageScale * MIN_WIDTH_FIT_GAIN;
+  const isWidthFit = canFitWidth && fit === 'width';
   return {
     pageSize,
     viewSize,
     rotation,
     frame,
     rotatedSize,
-    fitScale,
+    canFitWidth,
+    isWidthFit,
+    fitScale: isWidthFit ? widthScale : pageScale,
     maxZoom: maxZoom ?? MAX_ZOOM,
   };
 }
@@ -150,11 +155,14 @@ function clampPosition({frame, rotatedSize}, {scale, x, y}) {
 export function getRegionViewport(layout, region) {
   'worklet';
   const {frame} = layout;
-  const rect = convertRegionToView(
-    layout,
-    {scale: 1, x: 0, y: 0},
-    region ?? WHOLE_PAGE,
-  );
+  if (!region) {
+    return clampPosition(layout, {
+      scale: layout.fitScale,
+      x: frame.x,
+      y: frame.y,
+    });
+  }
+  const rect = convertRegionToView(layout, {scale: 1, x: 0, y: 0}, region);
   const scale = clampScale(
     layout,
     Math.min(frame.width / rect.width, frame.height / rect.height),
@@ -166,12 +174,26 @@ export function getRegionViewport(layout, region) {
   });
 }
 
-/** The inverse of `getRegionViewport`: the part of the page in the frame, or null at fit-to-page. */
+export function isZoomed(layout, viewport) {
+  'worklet';
+  return viewport.scale >= layout.fitScale * FIT_TOLERANCE;
+}
+
+/** The inverse of `getRegionViewport`: the part of the page in the frame, or null if it is as fitted. */
 export function getViewportRegion(layout, viewport) {
   'worklet';
-  return viewport.scale < layout.fitScale * FIT_TOLERANCE
-    ? null
-    : convertViewToRegion(layout, viewport, layout.frame);
+  const isScrolled = layout.isWidthFit && viewport.y < layout.frame.y - 1;
+  return isScrolled || isZoomed(layout, viewport)
+    ? convertViewToRegion(layout, viewport, layout.frame)
+    : null;
+}
+
+/** Returns the top part of the page that fills the frame at the page's full width. */
+export function getFullWidthRegion(layout) {
+  'worklet';
+  const {frame, rotatedSize} = layout;
+  const scale = frame.width / rotatedSize.width;
+  return convertViewToRegion(layout, {scale, x: frame.x, y: frame.y}, frame);
 }
 
 /** Returns the part of the page that is anywhere in the view, its insets included. */

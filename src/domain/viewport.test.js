@@ -3,6 +3,7 @@ import {
   convertPageToView,
   convertViewToPage,
   createLayout,
+  getFullWidthRegion,
   getRegionViewport,
   getViewportRegion,
   MAX_ZOOM,
@@ -19,6 +20,7 @@ const anyLayout = fc
     pageSize: size,
     viewSize: size,
     rotation: fc.constantFrom(0, 90, 180, 270),
+    fit: fc.constantFrom('page', 'width'),
     insets: fc.constant({top: 16, right: 76, bottom: 16, left: 16}),
   })
   .map(createLayout);
@@ -38,11 +40,12 @@ function zoomAt(layout, pagePoint, factor) {
   return transformViewport(layout, fit, {from: focus, to: focus, factor});
 }
 
-function createPortraitLayout(rotation = 0) {
+function createPortraitLayout(rotation = 0, fit = 'page') {
   return createLayout({
     pageSize: {width: 600, height: 800},
     viewSize: {width: 800, height: 600},
     rotation,
+    fit,
   });
 }
 
@@ -57,6 +60,34 @@ test('fit-to-page centres the whole page', () => {
 test('fit-to-page is stored as null', () => {
   const layout = createPortraitLayout();
   expect(getViewportRegion(layout, getRegionViewport(layout, null))).toBeNull();
+});
+
+test('fit-to-width starts at the top of the page', () => {
+  expect(getRegionViewport(createPortraitLayout(0, 'width'), null)).toEqual(
+    approximate({scale: 800 / 600, x: 0, y: 0}),
+  );
+});
+
+test('fit-to-width keeps the whole page where it would enlarge it only a little', () => {
+  const layout = createLayout({
+    pageSize: {width: 600, height: 800},
+    viewSize: {width: 660, height: 800},
+    fit: 'width',
+  });
+  expect(getRegionViewport(layout, null)).toEqual({scale: 1, x: 30, y: 0});
+});
+
+test('a scroll at fit-to-width is stored as a region', () => {
+  const viewport = {scale: 800 / 600, x: 0, y: -400};
+  expect(getViewportRegion(createPortraitLayout(0, 'width'), viewport)).toEqual(
+    approximate({x: 0, y: 0.375, width: 1, height: 0.5625}),
+  );
+});
+
+test('the full-width region is the top of the page', () => {
+  expect(getFullWidthRegion(createPortraitLayout())).toEqual(
+    approximate({x: 0, y: 0, width: 1, height: 0.5625}),
+  );
 });
 
 test('a quarter turn clockwise puts the top-left corner at the top right', () => {

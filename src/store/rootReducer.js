@@ -18,6 +18,7 @@ import matter, {matterClosed, matterOpened} from './matter/slice';
 import matters from './matters/slice';
 import notes from './notes/slice';
 import ocr from './ocr/slice';
+import pageFit from './pageFit/slice';
 import pageWords from './pageWords/slice';
 import pendingWrites from './pendingWrites/slice';
 import {cancelPendingPage} from './presentation/cancelPendingPage';
@@ -40,6 +41,7 @@ const appReducers = {
   display,
   externalLink,
   incomingBundle,
+  pageFit,
   stylus,
   toast,
   toolSettings,

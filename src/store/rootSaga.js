@@ -18,6 +18,7 @@ import {mattersSaga} from './matters/saga';
 import {notesSaga} from './notes/saga';
 import {ocrSaga} from './ocr/saga';
 import {pageCacheSaga} from './pageCache/saga';
+import {pageFitSaga} from './pageFit/saga';
 import {pageWordsSaga} from './pageWords/saga';
 import {pendingWritesSaga} from './pendingWrites/saga';
 import {presentationSaga} from './presentation/saga';
@@ -72,6 +73,7 @@ export function* rootSaga() {
     call(linkReceiverSaga),
     call(openedFilesSaga),
     call(pageCacheSaga),
+    call(pageFitSaga),
     call(stylusSaga),
     call(toolSettingsSaga),
     call(appSwitcherOverlaySaga),

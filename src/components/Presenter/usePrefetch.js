@@ -1,17 +1,19 @@
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {PixelRatio} from 'react-native';
 import {useSelector} from 'react-redux';
 import {PAGE_INSETS} from 'components/Viewer/Canvas/styles';
 import {createDisplayLayout, getDisplayRegion} from 'domain/presentation';
 import {createLayout} from 'domain/viewport';
 import {usePageCache} from 'hooks/usePageCache';
+import {selectPageFit} from 'store/pageFit/slice';
 import {selectUpcomingPages} from 'store/presentation/upcomingPages';
 
-function getViewerView(viewSize, {rotation, region}, pageSize) {
+function getViewerView(viewSize, {rotation, region, fit}, pageSize) {
   const layout = createLayout({
     pageSize,
     viewSize,
     rotation,
+    fit,
     insets: PAGE_INSETS,
   });
   return {layout, region, pixelRatio: PixelRatio.get()};
@@ -41,7 +43,15 @@ function usePrefetch(surface, getView) {
   }, [pageCache, surface, getView, pages]);
 }
 
-export const useViewerPrefetch = viewSize =>
-  usePrefetch(viewSize, getViewerView);
+export function useViewerPrefetch(viewSize) {
+  const fit = useSelector(selectPageFit);
+  const getView = useCallback(
+    (surface, page, pageSize) =>
+      getViewerView(surface, {...page, fit}, pageSize),
+    [fit],
+  );
+  usePrefetch(viewSize, getView);
+}
+
 export const useDisplayPrefetch = display =>
   usePrefetch(display, getDisplayView);

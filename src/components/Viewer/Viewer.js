@@ -21,7 +21,7 @@ import {Canvas} from './Canvas/Canvas';
 import styles from './styles';
 import {ViewerFooter} from './ViewerFooter';
 import {ViewerHeader} from './ViewerHeader';
-import {ViewerBars, ViewerSheets, ViewerToolbar} from './ViewerSlots';
+import {ViewerBars, ViewerSheets} from './ViewerSlots';
 
 const NARROW_VIEWER_WIDTH = 600;
 
@@ -76,9 +76,6 @@ export function Viewer() {
           <View style={styles.stage}>
             <Canvas exhibit={exhibit} page={page} />
             <RehearsalPreview />
-            <View style={styles.toolbar}>
-              <ViewerToolbar />
-            </View>
           </View>
           <ViewerFooter exhibit={exhibit} isNarrow={isNarrow} page={page} />
           <ViewerSheets />

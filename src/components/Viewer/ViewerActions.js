@@ -28,7 +28,7 @@ function usePageActions() {
       onPress: () => dispatch(rotationRequested()),
     },
     isZoomed && {
-      label: strings.viewer.fitPage,
+      label: strings.viewer.resetZoom,
       icon: Shrink,
       onPress: () => dispatch(regionChanged(null)),
     },

@@ -20,14 +20,6 @@ export default StyleSheet.create({
   position: {flexShrink: 1},
   actions: {flexDirection: 'row'},
   stage: {flex: 1, backgroundColor: colors.pageBackdrop},
-  toolbar: {
-    position: 'absolute',
-    top: 16,
-    right: 12,
-    bottom: 16,
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
   footer: {borderTopWidth: 1, borderTopColor: colors.divider},
   wideFooter: {flexDirection: 'row'},
   pageControls: {

@@ -24,6 +24,8 @@ export default {
   moreActions: 'More actions',
   rotate: 'Rotate page',
   fitPage: 'Fit page',
+  fitWidth: 'Fit width',
+  resetZoom: 'Reset zoom',
   withdrawn: 'Withdrawn',
   addedOnTablet: 'Added on this tablet',
   loadingPage: 'Opening page',
@@ -39,6 +41,8 @@ export default {
   savePositionFailed: 'Your place in this matter could not be saved.',
   saveRotationFailed: 'The rotation of this page could not be saved.',
   clearImagesFailed: 'Temporary page images could not be removed.',
+  loadFitFailed: 'Your choice of page size could not be read.',
+  saveFitFailed: 'Your choice of page size could not be saved.',
   loadStylusFailed: 'Your pen setting could not be read.',
   saveStylusFailed: 'Your pen setting could not be saved.',
   goTo: {

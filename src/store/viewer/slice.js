@@ -53,7 +53,7 @@ const slice = createSlice({
   initialState: {
     /** @type {{exhibitId: string, page: number}|null} */
     location: null,
-    /** The visible part of the page, or null at fit-to-page. */
+    /** The visible part of the page, or null while it is as fitted. */
     region: null,
     /** @type {{exhibitId: string, page: number, region: object|null}[]} */
     backStack: [],

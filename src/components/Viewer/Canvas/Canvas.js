@@ -9,7 +9,8 @@ import {ErrorCode} from 'services/errorCodes';
 import {selectActiveTool} from 'store/viewer/selectors';
 import {regionChanged} from 'store/viewer/slice';
 import {ViewerContext} from '../useViewer';
-import {ViewerPageLayers} from '../ViewerSlots';
+import {ViewerPageLayers, ViewerToolbar} from '../ViewerSlots';
+import {FitButton} from './FitButton';
 import {GestureSurface} from './GestureSurface';
 import {Slide} from './Slide';
 import styles from './styles';
@@ -136,6 +137,12 @@ export function Canvas({exhibit, page}) {
   return (
     <View onLayout={measureView} style={styles.canvas} testID="page-canvas">
       {viewSize && <Pages exhibit={exhibit} page={page} viewSize={viewSize} />}
+      <View style={styles.controls}>
+        <ViewerToolbar />
+        {viewSize && (
+          <FitButton exhibit={exhibit} page={page} viewSize={viewSize} />
+        )}
+      </View>
     </View>
   );
 }

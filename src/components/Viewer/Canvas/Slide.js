@@ -13,7 +13,7 @@ import styles from './styles';
 import {usePageLayout} from './usePageLayout';
 
 /**
- * The open page, or a neighbour at fit-to-page. A neighbour stays mounted when it becomes the open
+ * The open page, or an unzoomed neighbour. A neighbour stays mounted when it becomes the open
  * page, so a page turn shows an image that is already decoded.
  *
  * @param {{viewport: object, region: object|null, onError: Function}|null} props.open Null for a neighbour.

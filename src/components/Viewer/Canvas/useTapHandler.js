@@ -3,6 +3,7 @@ import {getDistance} from 'domain/pointerArbiter';
 import {
   convertViewToPage,
   getViewportRegion,
+  isZoomed,
   transformViewport,
 } from 'domain/viewport';
 
@@ -23,10 +24,13 @@ export function useTapHandler({layout, viewport, tapListeners, zoomToRegion}) {
         tap.time - firstTap.time < DOUBLE_TAP_INTERVAL_MS &&
         getDistance(tap, firstTap) < DOUBLE_TAP_SLOP
       ) {
-        const zoom = {from: tap, to: tap, factor: DOUBLE_TAP_ZOOM};
-        const zoomed = transformViewport(layout, current, zoom);
-        const isZoomed = getViewportRegion(layout, current) !== null;
-        zoomToRegion(isZoomed ? null : getViewportRegion(layout, zoomed));
+        const factor = isZoomed(layout, current)
+          ? layout.fitScale / current.scale
+          : DOUBLE_TAP_ZOOM;
+        const zoom = {from: tap, to: tap, factor};
+        zoomToRegion(
+          getViewportRegion(layout, transformViewport(layout, current, zoom)),
+        );
         return;
       }
       const point = convertViewToPage(layout, current, tap);
