@@ -29,7 +29,11 @@ function VersionColumn({label, children, ...previewProps}) {
         </Text>
         {children}
       </View>
-      <MarkedPagePreview label={label} {...previewProps} />
+      <MarkedPagePreview
+        label={label}
+        style={isNarrow && styles.shortPreview}
+        {...previewProps}
+      />
     </View>
   );
 }
@@ -80,7 +84,7 @@ export function EarlierMarkupsDialog({earlierPage, position, onNext, onClose}) {
           )}
         </>
       }
-      maxWidth={860}
+      maxWidth={1040}
       message={canDecide ? text.message : text.colleaguesOnly}
       onDismiss={onClose}
       overline={`${strings.viewer.exhibitTitle(exhibit)} · ${position}`}
@@ -88,12 +92,14 @@ export function EarlierMarkupsDialog({earlierPage, position, onNext, onClose}) {
       <View style={[styles.columns, !isNarrow && styles.wideColumns]}>
         <VersionColumn
           document={version}
+          framedMarkups={markups}
           label={text.earlierPage(page)}
           markups={markups}
           page={page}
         />
         <VersionColumn
           document={exhibit}
+          framedMarkups={markups}
           label={text.currentPage(targetPage)}
           markups={ownMarkups}
           page={targetPage}>

@@ -8,6 +8,7 @@ import {LoadingState} from 'common/LoadingState/LoadingState';
 import {MarkupLayers} from 'components/MarkupShapes/MarkupLayers';
 import {PageImage} from 'components/PageView/PageImage';
 import {usePageSize} from 'components/PageView/usePageResource';
+import {getMarkedRegion} from 'domain/markup/geometry';
 import {createLayout, getRegionViewport} from 'domain/viewport';
 import {usePageCache, usePageSource} from 'hooks/usePageCache';
 import strings from 'localization/strings';
@@ -15,14 +16,31 @@ import {RenderPriority} from 'store/pageCache/imageCache';
 
 import styles from './styles';
 
-const INSETS = {top: 8, right: 8, bottom: 8, left: 8};
+const MAX_PREVIEW_ZOOM = 3.5;
+/** In PDF points. */
+const CONTEXT_PADDING = 24;
 
-function MarkedPage({pageSize, viewSize, markups, ...imageProps}) {
+function MarkedPage({
+  pageSize,
+  viewSize,
+  markups,
+  framedMarkups,
+  ...imageProps
+}) {
   const layout = useMemo(
-    () => createLayout({pageSize, viewSize, insets: INSETS}),
+    () =>
+      createLayout({
+        pageSize,
+        viewSize,
+        maxZoom: MAX_PREVIEW_ZOOM,
+      }),
     [pageSize, viewSize],
   );
-  const viewport = useDerivedValue(() => getRegionViewport(layout, null));
+  const region = useMemo(
+    () => getMarkedRegion(framedMarkups, CONTEXT_PADDING, pageSize),
+    [framedMarkups, pageSize],
+  );
+  const viewport = useDerivedValue(() => getRegionViewport(layout, region));
 
   return (
     <>
@@ -30,7 +48,7 @@ function MarkedPage({pageSize, viewSize, markups, ...imageProps}) {
         layout={layout}
         pixelRatio={PixelRatio.get()}
         priority={RenderPriority.VISIBLE}
-        region={null}
+        region={region}
         viewport={viewport}
         {...imageProps}
       />
@@ -39,8 +57,15 @@ function MarkedPage({pageSize, viewSize, markups, ...imageProps}) {
   );
 }
 
-/** A whole `page` of `document` (an exhibit or an earlier version) under `markups`. */
-export function MarkedPagePreview({document, page, markups, label}) {
+/** A `page` of `document` (an exhibit or an earlier version) under `markups`, zoomed to `framedMarkups`. */
+export function MarkedPagePreview({
+  document,
+  page,
+  markups,
+  framedMarkups,
+  label,
+  style,
+}) {
   const pageCache = usePageCache();
   const source = usePageSource(document, page);
   const {pageSize, error} = usePageSize(pageCache, source);
@@ -59,6 +84,7 @@ export function MarkedPagePreview({document, page, markups, label}) {
   } else if (pageSize && viewSize) {
     content = (
       <MarkedPage
+        framedMarkups={framedMarkups}
         markups={markups}
         onError={() => setFailedSource(source)}
         pageCache={pageCache}
@@ -77,7 +103,7 @@ export function MarkedPagePreview({document, page, markups, label}) {
         setViewSize({width: layout.width, height: layout.height})
       }
       role="img"
-      style={styles.preview}>
+      style={[styles.preview, style]}>
       {content}
     </View>
   );

@@ -130,3 +130,17 @@ export function getClusterBounds(markups, gap, pageSize) {
     ];
   }, []);
 }
+
+/** Returns the region that holds all of `markups` with `padding` PDF points around them. */
+export function getMarkedRegion(markups, padding, pageSize) {
+  const {x, y, width, height} = padRect(
+    getBoundingRect(markups.map(({path}) => getPathBounds(path, pageSize))),
+    padding,
+  );
+  return {
+    x: x / pageSize.width,
+    y: y / pageSize.height,
+    width: width / pageSize.width,
+    height: height / pageSize.height,
+  };
+}

@@ -1,4 +1,8 @@
-import {findMarkupsNear, getClusterBounds} from './geometry.js';
+import {
+  findMarkupsNear,
+  getClusterBounds,
+  getMarkedRegion,
+} from './geometry.js';
 
 const pageSize = {width: 1000, height: 1000};
 
@@ -50,4 +54,15 @@ test('neighbouring strokes form one cluster', () => {
     {x: 99, y: 99, width: 12, height: 2},
     {x: 499, y: 499, width: 2, height: 2},
   ]);
+});
+
+test('the marked region holds distant markings and their padding', () => {
+  const markups = [createInk([0.1, 0.2]), createInk([0.5, 0.4])];
+
+  expect(getMarkedRegion(markups, 9, pageSize)).toEqual({
+    x: 0.09,
+    y: 0.19,
+    width: 0.42,
+    height: 0.22,
+  });
 });
