@@ -5,19 +5,29 @@ import railStyles from 'common/Rail/styles';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {formatDuration} from 'domain/clock';
-import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {selectRunningParty} from 'store/clock/slice';
-import {
-  panelClosed,
-  selectOpenSheet,
-  sheetClosed,
-  sheetOpened,
-} from 'store/layout/slice';
+import {selectOpenSheet, sheetClosed, sheetOpened} from 'store/layout/slice';
 import {colors} from 'theme/colors';
 import {ClockDigits} from './ClockDigits';
 import styles from './styles';
 import {usePartyTime} from './usePartyTime';
+
+const TILE_LABEL_SIZE = {fontSize: 11, lineHeight: 16};
+
+/** Like the digits, it keeps its size with large text: the rail has no room for a wider "Respondent". */
+function TileLabel({text, color}) {
+  return (
+    <Text
+      allowFontScaling={false}
+      color={color}
+      numberOfLines={2}
+      style={[styles.railLabel, TILE_LABEL_SIZE]}
+      weight="medium">
+      {text}
+    </Text>
+  );
+}
 
 function RunningPartyTile({party, onPress}) {
   const {usedSeconds, overtimeSeconds} = usePartyTime(party);
@@ -31,18 +41,13 @@ function RunningPartyTile({party, onPress}) {
         styles.railTile,
         isOvertime && styles.overtimeRailTile,
       ]}>
-      <Text
+      <TileLabel
         color={isOvertime ? colors.white : colors.textOnNavy}
-        numberOfLines={1}
-        style={styles.railPartyName}
-        variant="footnote">
-        {party.name}
-      </Text>
+        text={party.name}
+      />
       <ClockDigits color={colors.white} fontSize={16} seconds={usedSeconds} />
       {isOvertime && (
-        <Text color={colors.white} variant="footnote">
-          {strings.clock.over}
-        </Text>
+        <TileLabel color={colors.white} text={strings.clock.over} />
       )}
     </Touchable>
   );
@@ -51,14 +56,10 @@ function RunningPartyTile({party, onPress}) {
 /** Opens the clock sheet, and shows the running party's time. */
 export function ClockRailItem() {
   const dispatch = useDispatch();
-  const {isCompact} = useWindowLayout();
   const isSheetOpen = useSelector(selectOpenSheet) === 'clock';
   const runningParty = useSelector(selectRunningParty);
 
   function toggleSheet() {
-    if (isCompact) {
-      dispatch(panelClosed());
-    }
     dispatch(isSheetOpen ? sheetClosed() : sheetOpened('clock'));
   }
 

@@ -18,7 +18,7 @@ import {colors} from 'theme/colors';
 import styles from './styles';
 
 /** Names the current stop and the next. After a detour, a tap returns to the current stop. */
-function StopSummary({stops, index}) {
+function StopSummary({stops, index, noteLineCount}) {
   const dispatch = useDispatch();
   const text = strings.hearingList;
   const [stop, nextStop] = stops.slice(index);
@@ -41,7 +41,10 @@ function StopSummary({stops, index}) {
           : text.returnToStop(index + 1)}
       </Text>
       {Boolean(stop.note) && (
-        <Text numberOfLines={1} variant="caption">
+        <Text
+          numberOfLines={noteLineCount}
+          style={styles.summaryNote}
+          variant="caption">
           {stop.note}
         </Text>
       )}
@@ -54,7 +57,7 @@ function StopSummary({stops, index}) {
   );
 }
 
-export function StopNavigation({style}) {
+export function StopNavigation({noteLineCount, style}) {
   const dispatch = useDispatch();
   const stops = useSelector(selectStops);
   const index = useSelector(selectCurrentStopIndex);
@@ -70,7 +73,7 @@ export function StopNavigation({style}) {
         onPress={() => dispatch(stopStepRequested(-1))}
         variant="outline"
       />
-      <StopSummary index={index} stops={stops} />
+      <StopSummary index={index} noteLineCount={noteLineCount} stops={stops} />
       <IconButton
         icon={ChevronRight}
         isDisabled={index === stops.length - 1}

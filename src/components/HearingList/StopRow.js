@@ -80,67 +80,77 @@ export function StopRow({
 
   return (
     <View style={[styles.stop, isCurrent && styles.currentStop]}>
-      <Text
-        color={colors.secondaryText}
-        style={styles.stopNumber}
-        weight="semibold">
-        {index + 1}
-      </Text>
-      <View style={styles.stopBody}>
-        <Touchable
-          aria-current={isCurrent && isOpen}
-          aria-label={strings.hearingList.describeStop(
-            index + 1,
-            pageName,
-            exhibit.title,
-          )}
-          onPress={() => dispatch(stopOpenRequested(stop.id))}
-          style={styles.stopTarget}>
-          <View style={styles.stopHeader}>
-            <ExhibitBadge exhibit={exhibit} />
-            <Text color={colors.secondaryText} variant="caption">
-              {strings.common.pageNumber(stop.page)}
+      <View style={styles.stopColumns}>
+        <Text
+          color={colors.secondaryText}
+          style={styles.stopNumber}
+          weight="semibold">
+          {index + 1}
+        </Text>
+        <View style={styles.stopBody}>
+          <Touchable
+            aria-current={isCurrent && isOpen}
+            aria-label={strings.hearingList.describeStop(
+              index + 1,
+              pageName,
+              exhibit.title,
+            )}
+            onPress={() => dispatch(stopOpenRequested(stop.id))}
+            style={styles.stopTarget}>
+            <View style={styles.stopHeader}>
+              <ExhibitBadge exhibit={exhibit} />
+              <Text color={colors.secondaryText} variant="caption">
+                {strings.common.pageNumber(stop.page)}
+              </Text>
+              {isOnDisplay && (
+                <View style={styles.onScreen}>
+                  <View style={styles.onScreenDot} />
+                  <Text
+                    color={colors.success}
+                    variant="caption"
+                    weight="medium">
+                    {strings.hearingList.onScreen}
+                  </Text>
+                </View>
+              )}
+            </View>
+            <Text numberOfLines={2} weight="medium">
+              {exhibit.title}
             </Text>
-            {isOnDisplay && (
-              <Text color={colors.success} variant="caption" weight="medium">
-                {strings.hearingList.onScreen}
+            <ExhibitStatus exhibit={exhibit} />
+            {isUnconfirmed && (
+              <Text color={colors.warning} variant="caption" weight="medium">
+                {strings.hearingList.earlierVersion}
               </Text>
             )}
-          </View>
-          <Text numberOfLines={2} weight="medium">
-            {exhibit.title}
-          </Text>
-          <ExhibitStatus exhibit={exhibit} />
-          {isUnconfirmed && (
-            <Text color={colors.warning} variant="caption" weight="medium">
-              {strings.hearingList.earlierVersion}
+          </Touchable>
+          <Touchable
+            accessibilityHint={strings.hearingList.editNote}
+            hitSlop={NOTE_HIT_SLOP}
+            onPress={() => dispatch(stopNoteEditorOpened(stop.id))}
+            style={styles.stopNote}>
+            <Text
+              color={
+                isCurrent && stop.note ? colors.text : colors.secondaryText
+              }
+              numberOfLines={isCurrent ? undefined : 3}
+              variant="caption">
+              {stop.note || strings.hearingList.addNote}
             </Text>
-          )}
-        </Touchable>
-        <Touchable
-          accessibilityHint={strings.hearingList.editNote}
-          hitSlop={NOTE_HIT_SLOP}
-          onPress={() => dispatch(stopNoteEditorOpened(stop.id))}
-          style={styles.stopNote}>
-          <Text
-            color={colors.secondaryText}
-            numberOfLines={isCurrent ? undefined : 3}
-            variant="caption">
-            {stop.note || strings.hearingList.addNote}
-          </Text>
-        </Touchable>
-        {isExpanded && (
-          <StopButton
-            isOnDisplay={isOnDisplay}
-            isUnconfirmed={isUnconfirmed}
-            stop={stop}
-          />
-        )}
+          </Touchable>
+        </View>
+        <View>
+          {dragHandle}
+          <StopMenu index={index} isLast={isLast} stop={stop} />
+        </View>
       </View>
-      <View>
-        {dragHandle}
-        <StopMenu index={index} isLast={isLast} stop={stop} />
-      </View>
+      {isExpanded && (
+        <StopButton
+          isOnDisplay={isOnDisplay}
+          isUnconfirmed={isUnconfirmed}
+          stop={stop}
+        />
+      )}
     </View>
   );
 }

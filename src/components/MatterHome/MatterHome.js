@@ -5,6 +5,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import LogOut from 'lucide-react-native/icons/log-out';
 import SearchIcon from 'lucide-react-native/icons/search';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
@@ -29,6 +30,7 @@ import {
   tabOpened,
 } from 'store/layout/slice';
 import {selectMatterId} from 'store/matter/selectors';
+import {selectPresentationMode} from 'store/presentation/selectors';
 import {selectIsGuest} from 'store/workspace/slice';
 import {HardwareControls} from './HardwareControls';
 import styles from './styles';
@@ -84,22 +86,34 @@ function MatterPanes() {
   const {isCompact} = useWindowLayout();
   const activeTab = useSelector(selectActiveTab);
   const isPanelOpen = useSelector(selectIsPanelOpen);
+  const isPresenting = useSelector(selectPresentationMode) !== 'off';
+  const [headerHeight, setHeaderHeight] = useState(0);
+  // During a presentation, an overlaid panel leaves the presenter's bar readable and in reach.
+  const overlayPosition = {top: isPresenting ? headerHeight : 0};
   const ActivePanel = TABS.find(tab => tab.name === activeTab)?.panel;
   return (
     <View style={styles.panes}>
       <HardwareControls />
       <DisplayChannelProvider>
-        <Viewer />
+        <Viewer
+          onHeaderLayout={event =>
+            setHeaderHeight(event.nativeEvent.layout.height)
+          }
+        />
         <DisplayOutput />
       </DisplayChannelProvider>
       {isPanelOpen && isCompact && (
         <Backdrop
           onDismiss={() => dispatch(panelClosed())}
-          style={styles.backdrop}
+          style={[styles.backdrop, overlayPosition]}
         />
       )}
       {isPanelOpen && ActivePanel && (
-        <View style={[styles.panel, isCompact && styles.overlaidPanel]}>
+        <View
+          style={[
+            styles.panel,
+            isCompact && [styles.overlaidPanel, overlayPosition],
+          ]}>
           <ActivePanel />
         </View>
       )}

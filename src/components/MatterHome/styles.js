@@ -16,7 +16,6 @@ export default StyleSheet.create({
   },
   overlaidPanel: {
     position: 'absolute',
-    top: 0,
     bottom: 0,
     left: 0,
     boxShadow: shadows.floating,

@@ -9,21 +9,34 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {Icon} from 'common/Icon/Icon';
 import {Text} from 'common/Text/Text';
+import {useWindowLayout} from 'hooks/useWindowLayout';
+import {selectIsPanelOpen} from 'store/layout/slice';
+import {selectMatterId} from 'store/matter/selectors';
 import {selectToast} from 'store/toast/slice';
 import {colors} from 'theme/colors';
-import styles from './styles';
+import {sizes} from 'theme/metrics';
+import styles, {CARD_MARGIN} from './styles';
 
 const TONE_ICONS = {info: Info, success: CircleCheck, error: CircleAlert};
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10000;
 const PAGE_STRIP_CLEARANCE = 108;
 
+/** Returns the width of the rail and the panel, so that a toast can be centered on the Viewer. */
+function useViewerOffset() {
+  const {isCompact} = useWindowLayout();
+  const isMatterOpen = Boolean(useSelector(selectMatterId));
+  const isPanelDocked = useSelector(selectIsPanelOpen) && !isCompact;
+  return isMatterOpen ? sizes.rail + (isPanelDocked ? sizes.panel : 0) : 0;
+}
+
 function ToastCard({toast: {tone, message, button}}) {
   const dispatch = useDispatch();
+  const marginLeft = useViewerOffset() + CARD_MARGIN;
   return (
     <View
       role="alert"
-      style={[styles.card, tone === 'error' && styles.errorCard]}>
+      style={[styles.card, {marginLeft}, tone === 'error' && styles.errorCard]}>
       <Icon color={colors.white} icon={TONE_ICONS[tone]} />
       <Text color={colors.white} style={styles.message}>
         {message}

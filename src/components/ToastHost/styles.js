@@ -2,10 +2,12 @@ import {StyleSheet} from 'react-native';
 import {colors} from 'theme/colors';
 import {radii, shadows} from 'theme/metrics';
 
+export const CARD_MARGIN = 16;
+
 export default StyleSheet.create({
   card: {
     maxWidth: 480,
-    marginHorizontal: 16,
+    marginRight: CARD_MARGIN,
     paddingHorizontal: 16,
     flexDirection: 'row',
     alignItems: 'center',

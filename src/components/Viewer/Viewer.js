@@ -25,14 +25,16 @@ import {ViewerBars, ViewerSheets} from './ViewerSlots';
 
 const NARROW_VIEWER_WIDTH = 600;
 
-/** An overlaid panel would hide the page that was just chosen, or the Go to field. */
+/** An overlaid panel would hide the page that was just chosen, the Go to field or a sheet. */
 function useOverlaidPanelDismissal() {
   const dispatch = useDispatch();
   const {isCompact} = useWindowLayout();
   const requestCount = useSelector(
     state => selectJumpCount(state) + selectGoToFocusCount(state),
   );
-  useChangeEffect(requestCount, () => isCompact && dispatch(panelClosed()));
+  const dismissPanel = () => isCompact && dispatch(panelClosed());
+  useChangeEffect(requestCount, dismissPanel);
+  useChangeEffect(useSelector(selectOpenSheet), dismissPanel);
 }
 
 function NoPage() {
@@ -48,7 +50,8 @@ function NoPage() {
   );
 }
 
-export function Viewer() {
+/** `onHeaderLayout` receives the layout event of the header together with its bars. */
+export function Viewer({onHeaderLayout}) {
   const exhibit = useSelector(selectOpenExhibit);
   const page = useSelector(state => selectLocation(state)?.page);
   const isClockOpen = useSelector(selectOpenSheet) === 'clock';
@@ -56,6 +59,7 @@ export function Viewer() {
   const [measuredWidth, setMeasuredWidth] = useState(null);
   const width = measuredWidth ?? windowWidth;
   const isNarrow = width < NARROW_VIEWER_WIDTH;
+  const clockSheet = isClockOpen && <ClockSheet />;
   useOverlaidPanelDismissal();
 
   return (
@@ -66,24 +70,29 @@ export function Viewer() {
       style={styles.viewer}>
       {exhibit ? (
         <>
-          <ViewerHeader
-            exhibit={exhibit}
-            isNarrow={isNarrow}
-            page={page}
-            width={width}
-          />
-          <ViewerBars />
+          <View onLayout={onHeaderLayout}>
+            <ViewerHeader
+              exhibit={exhibit}
+              isNarrow={isNarrow}
+              page={page}
+              width={width}
+            />
+            <ViewerBars />
+          </View>
           <View style={styles.stage}>
             <Canvas exhibit={exhibit} page={page} />
             <RehearsalPreview />
+            <ViewerSheets />
+            {clockSheet}
           </View>
           <ViewerFooter exhibit={exhibit} isNarrow={isNarrow} page={page} />
-          <ViewerSheets />
         </>
       ) : (
-        <NoPage />
+        <>
+          <NoPage />
+          {clockSheet}
+        </>
       )}
-      {isClockOpen && <ClockSheet />}
     </View>
   );
 }

@@ -46,7 +46,10 @@ export function ViewerFooter({exhibit, page, isNarrow}) {
         <BackButton isIconOnly={isCrowded} />
         <CitedIn isIconOnly={isCrowded} />
       </View>
-      <StopNavigation style={isNarrow ? styles.stopRow : styles.stopColumn} />
+      <StopNavigation
+        noteLineCount={isNarrow ? 1 : 2}
+        style={isNarrow ? styles.stopRow : styles.stopColumn}
+      />
     </View>
   );
 }

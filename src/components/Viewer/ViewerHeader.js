@@ -21,15 +21,21 @@ function ExhibitHeading({exhibit, page, style}) {
           {strings.viewer.exhibitTitle(exhibit)}
         </Text>
         <View style={styles.subtitle}>
-          <Text
-            color={colors.secondaryText}
-            ellipsizeMode="head"
-            numberOfLines={1}
-            style={styles.position}
-            variant="caption">
-            {formatExhibitDate(exhibit.date)} ·{' '}
-            {strings.viewer.pagePosition(page, exhibit.pageCount)}
-          </Text>
+          <View style={styles.dateAndPage}>
+            <Text
+              color={colors.secondaryText}
+              numberOfLines={1}
+              style={styles.date}
+              variant="caption">
+              {formatExhibitDate(exhibit.date)}
+            </Text>
+            <Text
+              color={colors.secondaryText}
+              style={styles.pagePosition}
+              variant="caption">
+              {` · ${strings.viewer.pagePosition(page, exhibit.pageCount)}`}
+            </Text>
+          </View>
           <ExhibitStatus exhibit={exhibit} />
         </View>
       </View>
@@ -41,7 +47,7 @@ function ExhibitHeading({exhibit, page, style}) {
 export function ViewerHeader({exhibit, page, width, isNarrow}) {
   const {isCompact} = useWindowLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isNarrow && styles.narrowHeader]}>
       <View style={styles.headerRow}>
         <GoTo style={isNarrow ? styles.wideGoTo : styles.goTo} />
         {!isNarrow && (
