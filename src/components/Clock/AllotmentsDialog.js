@@ -6,6 +6,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {ConfirmDialog} from 'common/Dialog/ConfirmDialog';
 import {IconButton} from 'common/IconButton/IconButton';
+import {Text} from 'common/Text/Text';
 import {TextField} from 'common/TextField/TextField';
 import {useServices} from 'hooks/useServices';
 import strings from 'localization/strings';
@@ -16,11 +17,26 @@ import styles from './styles';
 const hasName = row => row.name.trim() !== '';
 const hasMinutes = row => /^\d+$/.test(row.minutes.trim());
 
+function ColumnHeadings({hasRemoveColumn}) {
+  return (
+    <View aria-hidden style={styles.formRow}>
+      <Text style={styles.fill} variant="caption" weight="medium">
+        {strings.clock.partyName}
+      </Text>
+      <Text style={styles.minutesField} variant="caption" weight="medium">
+        {strings.clock.minutes}
+      </Text>
+      {hasRemoveColumn && <View style={styles.removeColumn} />}
+    </View>
+  );
+}
+
 function AllotmentRow({row, hasRemoveColumn, showsErrors, onChange, onRemove}) {
   return (
     <View style={styles.formRow}>
       <TextField
         error={showsErrors && !hasName(row) && strings.clock.nameRequired}
+        isLabelHidden
         label={strings.clock.partyName}
         maxLength={80}
         onChangeText={name => onChange({...row, name})}
@@ -30,6 +46,7 @@ function AllotmentRow({row, hasRemoveColumn, showsErrors, onChange, onRemove}) {
       <TextField
         error={showsErrors && !hasMinutes(row) && strings.clock.minutesInvalid}
         inputMode="numeric"
+        isLabelHidden
         label={strings.clock.minutes}
         maxLength={5}
         onChangeText={minutes => onChange({...row, minutes})}
@@ -66,6 +83,7 @@ export function AllotmentsDialog({onClose}) {
         prefixes.length === 0 && !runs.some(run => run.partyId === id),
     })),
   );
+  const hasRemoveColumn = rows.some(row => row.isRemovable);
 
   function addRow(name) {
     const id = crypto.randomUUID();
@@ -97,18 +115,23 @@ export function AllotmentsDialog({onClose}) {
       onConfirm={saveRows}
       onDismiss={undefined}
       title={strings.clock.allotments}>
-      {rows.map(row => (
-        <AllotmentRow
-          hasRemoveColumn={rows.some(other => other.isRemovable)}
-          key={row.id}
-          onChange={changedRow =>
-            setRows(rows.map(other => (other === row ? changedRow : other)))
-          }
-          onRemove={() => setRows(rows.filter(other => other !== row))}
-          row={row}
-          showsErrors={showsErrors}
-        />
-      ))}
+      <View style={styles.formRows}>
+        {rows.length > 0 && (
+          <ColumnHeadings hasRemoveColumn={hasRemoveColumn} />
+        )}
+        {rows.map(row => (
+          <AllotmentRow
+            hasRemoveColumn={hasRemoveColumn}
+            key={row.id}
+            onChange={changedRow =>
+              setRows(rows.map(other => (other === row ? changedRow : other)))
+            }
+            onRemove={() => setRows(rows.filter(other => other !== row))}
+            row={row}
+            showsErrors={showsErrors}
+          />
+        ))}
+      </View>
       <View style={styles.buttonRow}>
         {!rows.some(row => row.name === strings.clock.tribunal) && (
           <Button

@@ -48,7 +48,7 @@ export function ClockSheet() {
       )}
       <View style={styles.cards}>
         {parties.map(party => (
-          <PartyCard key={party.id} party={party} />
+          <PartyCard isNarrow={isNarrow} key={party.id} party={party} />
         ))}
       </View>
       {openDialog === 'timeLog' && <TimeLogDialog onClose={closeDialog} />}

@@ -76,8 +76,29 @@ function describeStatus(isRunning, usedSeconds, overtimeSeconds) {
   return usedSeconds > 0 ? strings.clock.paused : '';
 }
 
-export function PartyCard({party}) {
+function ClockButton({party, isRunning, style}) {
   const dispatch = useDispatch();
+  return isRunning ? (
+    <Button
+      aria-label={strings.clock.pauseParty(party.name)}
+      icon={Pause}
+      label={strings.clock.pause}
+      onPress={() => dispatch(clockPauseRequested())}
+      style={style}
+    />
+  ) : (
+    <Button
+      aria-label={strings.clock.startParty(party.name)}
+      icon={Play}
+      label={strings.clock.start}
+      onPress={() => dispatch(clockStartRequested(party.id))}
+      style={style}
+    />
+  );
+}
+
+/** In a narrow window the cards are stacked, so the button goes beside the digits. */
+export function PartyCard({party, isNarrow}) {
   const isRunning = useSelector(selectRunningPartyId) === party.id;
   const {usedSeconds, overtimeSeconds} = usePartyTime(party);
   const isOvertime = overtimeSeconds > 0;
@@ -88,24 +109,37 @@ export function PartyCard({party}) {
     <View
       aria-label={name}
       role="group"
-      style={[styles.card, {backgroundColor: palette.card}]}>
+      style={[
+        styles.card,
+        isNarrow && styles.narrowCard,
+        {backgroundColor: palette.card},
+      ]}>
       <View style={styles.cardHeader}>
         <Text
           color={palette.text}
           numberOfLines={1}
-          style={styles.fill}
+          style={styles.partyName}
           weight="semibold">
           {name}
         </Text>
-        {isOvertime && (
-          <Icon color={palette.value} icon={TriangleAlert} size={14} />
-        )}
-        {isRunning && !isOvertime && <View style={styles.runningDot} />}
-        <Text color={palette.value} variant="caption" weight="medium">
-          {describeStatus(isRunning, usedSeconds, overtimeSeconds)}
-        </Text>
+        <View style={styles.partyStatus}>
+          {isOvertime && (
+            <Icon color={palette.value} icon={TriangleAlert} size={14} />
+          )}
+          {isRunning && !isOvertime && <View style={styles.runningDot} />}
+          <Text color={palette.value} variant="caption" weight="medium">
+            {describeStatus(isRunning, usedSeconds, overtimeSeconds)}
+          </Text>
+        </View>
       </View>
-      <ClockDigits color={palette.value} fontSize={44} seconds={usedSeconds} />
+      <View style={styles.timeRow}>
+        <ClockDigits
+          color={palette.value}
+          fontSize={44}
+          seconds={usedSeconds}
+        />
+        {isNarrow && <ClockButton isRunning={isRunning} party={party} />}
+      </View>
       <ProgressBar
         color={palette.bar}
         fraction={allottedSeconds > 0 ? usedSeconds / allottedSeconds : 0}
@@ -118,19 +152,11 @@ export function PartyCard({party}) {
         variant="caption">
         {describeAllotment(allottedSeconds, usedSeconds)}
       </Text>
-      {isRunning ? (
-        <Button
-          aria-label={strings.clock.pauseParty(name)}
-          icon={Pause}
-          label={strings.clock.pause}
-          onPress={() => dispatch(clockPauseRequested())}
-        />
-      ) : (
-        <Button
-          aria-label={strings.clock.startParty(name)}
-          icon={Play}
-          label={strings.clock.start}
-          onPress={() => dispatch(clockStartRequested(party.id))}
+      {!isNarrow && (
+        <ClockButton
+          isRunning={isRunning}
+          party={party}
+          style={styles.clockButton}
         />
       )}
     </View>

@@ -99,7 +99,11 @@ export function TimeLogDialog({onClose}) {
       onDismiss={onClose}
       title={strings.clock.timeLog}>
       {runs.length === 0 && (
-        <EmptyState icon={History} message={strings.clock.emptyLog} />
+        <EmptyState
+          icon={History}
+          message={strings.clock.emptyLog}
+          title={strings.clock.emptyLogTitle}
+        />
       )}
       {groupRunsByDay(runs, now)
         .reverse()

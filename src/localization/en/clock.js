@@ -30,7 +30,8 @@ export default {
   removeParty: name => `Remove ${name || 'party'}`,
 
   timeLog: 'Time log',
-  emptyLog: 'No time has been recorded. Start a party’s clock to begin.',
+  emptyLogTitle: 'No time recorded yet',
+  emptyLog: 'Start a party’s clock to begin.',
   copyTotals: 'Copy totals',
   totalsCopied: 'Totals by day copied',
   totalsHeading: title => `${title}: time used (minutes:seconds)`,
