@@ -113,6 +113,14 @@ test('markup before any work', async ({app, page, capture, demoBundles}) => {
 
   await page.getByRole('button', {name: 'Write a note'}).click();
   await capture('note-empty');
+
+  await app.setDeviceOptions({fontScale: 1.3});
+  await app.callService('database', 'failNextWrite');
+  await page
+    .getByRole('textbox', {name: 'Your note'})
+    .fill('Station keeping mattered more than price.');
+  await expect(page.getByText('Not saved', {exact: true})).toBeVisible();
+  await capture('note-unsaved-large-text');
 });
 
 test('markup shared as a PDF', async ({app, page, capture}) => {

@@ -2,12 +2,18 @@ import {pressButton} from '../support/buttons';
 import {getPointIn} from '../support/input';
 import {waitForDisplayedPage} from '../support/presenting';
 import {test} from '../support/scenes';
-import {chooseViewerAction, openBundle, openPage} from '../support/viewer';
+import {
+  chooseViewerAction,
+  openBundle,
+  openPage,
+  waitForPage,
+} from '../support/viewer';
 
 test('presenting', async ({app, page, capture}) => {
   await app.openSample();
   const displayPage = await app.connectDisplay();
   await pressButton(page, 'Hearing list');
+  await waitForPage(page, 'C-2, page 1');
   await capture('hearing-list');
   await pressButton(page, 'Present from here');
   await waitForDisplayedPage(app, displayPage, 'C-12', 4);
@@ -20,6 +26,9 @@ test('presenting', async ({app, page, capture}) => {
   await capture('presenting');
   await capture('display', displayPage);
   await app.pen.up(pointerPosition);
+  await pressButton(page, 'Notes');
+  await capture('presenting-with-panel');
+  await pressButton(page, 'Hearing list');
   await pressButton(page, 'Hold');
   await openPage(page, 'R-7', 1);
   await capture('presenting-hold');
@@ -46,6 +55,10 @@ test('presenting with large text', async ({app, page, capture}) => {
   await capture('clock-large-text');
   await pressButton(page, 'Close');
   await capture('presenting-large-text');
+  await pressButton(page, 'Previous stop');
+  await waitForDisplayedPage(app, displayPage, 'C-12', 4);
+  await chooseViewerAction(page, 'Shown today');
+  await capture('shown-today-large-text');
 });
 
 test('rehearsal', async ({app, page, capture}) => {
@@ -82,6 +95,10 @@ test('hearing list editing', async ({app, page, capture, demoBundles}) => {
     .getByRole('textbox', {name: 'Note'})
     .fill('Ask who decided to keep this from the charterers.');
   await capture('hearing-list-note');
+  await pressButton(page, 'Done');
+  await app.setDeviceOptions({fontScale: 1.3});
+  await pressButton(page, 'Actions for stop 1');
+  await capture('stop-menu-large-text');
 });
 
 test('clock', async ({app, page, capture}) => {
@@ -108,4 +125,18 @@ test('clock', async ({app, page, capture}) => {
   await pressButton(page, 'Allotments');
   await pressButton(page, 'Add Tribunal time');
   await capture('allotments');
+
+  await app.setDeviceOptions({fontScale: 1.3});
+  await page
+    .getByRole('textbox', {name: 'Party'})
+    .first()
+    .fill('Halvard Marine and Skarvik Bank');
+  await page.getByRole('textbox', {name: 'Minutes'}).last().fill('1.5');
+  await pressButton(page, 'Save');
+  await capture('allotments-invalid-large-text');
+  await page.getByRole('textbox', {name: 'Minutes'}).last().fill('0');
+  await pressButton(page, 'Save');
+  await capture('clock-three-parties-large-text');
+  await pressButton(page, 'Time log');
+  await capture('time-log-large-text');
 });

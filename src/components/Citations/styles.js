@@ -11,7 +11,7 @@ export default StyleSheet.create({
     backgroundColor: colors.linkFill,
   },
   missingLink: {
-    backgroundColor: colors.transparent,
+    backgroundColor: 'rgba(143, 90, 0, 0.14)',
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.warning,

@@ -47,7 +47,7 @@ export function HearingListPanel() {
           onPress={() => dispatch(stopAddRequested())}
         />
       }
-      summary={text.stopCount(list.stops.length)}
+      summary={list.stops.length > 0 && text.stopCount(list.stops.length)}
       title={list.name}>
       {list.stops.length === 0 ? (
         <EmptyState

@@ -47,12 +47,13 @@ function HiddenMarkupLabels({markups}) {
           {clusters.map((bounds, index) => (
             <Rect
               {...padRect(bounds, OUTLINE_PADDING)}
-              fill="none"
+              fill={colors.secondaryText}
+              fillOpacity={0.08}
               key={index}
               rx={OUTLINE_PADDING}
               stroke={colors.secondaryText}
-              strokeDasharray={[4, 3]}
-              strokeWidth={1}
+              strokeDasharray={[3, 2]}
+              strokeWidth={0.5}
             />
           ))}
         </ViewerLayer>

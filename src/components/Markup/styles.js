@@ -16,7 +16,7 @@ const createCircle = (size, backgroundColor) => ({
 export default StyleSheet.create({
   avatar: createCircle(AVATAR_SIZE, colors.info),
   hiddenBadge: {backgroundColor: colors.secondaryText},
-  marginLabel: {position: 'absolute', top: 0, left: 0},
+  marginLabel: {position: 'absolute', top: 0, left: 0, zIndex: 1},
   exhibitMarkers: {gap: 4},
   pageMarker: createCircle(18, colors.navy),
 });

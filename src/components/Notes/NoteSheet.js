@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import PenOff from 'lucide-react-native/icons/pen-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -15,6 +16,7 @@ import {MAX_NOTE_LENGTH} from 'domain/markup/content';
 import {formatRecentDate} from 'localization/format';
 import strings from 'localization/strings';
 import {sheetClosed} from 'store/layout/slice';
+import {selectReadOnlyReason} from 'store/matter/selectors';
 import {
   noteChanged,
   notesReloadRequested,
@@ -30,8 +32,7 @@ import {sizes} from 'theme/metrics';
 
 import styles from './styles';
 
-function SaveStatus() {
-  const hasFailed = useSelector(selectHasWriteFailed);
+function SaveStatus({hasFailed}) {
   const color = hasFailed ? colors.error : colors.success;
   return (
     <View role="status" style={styles.saveStatus}>
@@ -42,6 +43,17 @@ function SaveStatus() {
       />
       <Text color={color} variant="caption" weight="medium">
         {hasFailed ? strings.notes.notSaved : strings.notes.saved}
+      </Text>
+    </View>
+  );
+}
+
+function ReadOnlyStatus() {
+  return (
+    <View style={styles.saveStatus}>
+      <Icon color={colors.secondaryText} icon={PenOff} size={sizes.smallIcon} />
+      <Text color={colors.secondaryText} variant="caption" weight="medium">
+        {strings.notes.readOnly}
       </Text>
     </View>
   );
@@ -72,6 +84,8 @@ function ColleagueNote({note}) {
 function NoteEditor({exhibitId}) {
   const dispatch = useDispatch();
   const userId = useSelector(selectUserId);
+  const isReadOnly = useSelector(selectReadOnlyReason) !== null;
+  const hasWriteFailed = useSelector(selectHasWriteFailed);
   const body = useSelector(
     state => selectNote(state, exhibitId, userId)?.body ?? '',
   );
@@ -92,7 +106,9 @@ function NoteEditor({exhibitId}) {
         maxLength={MAX_NOTE_LENGTH}
         multiline
         onChangeText={text => dispatch(noteChanged({exhibitId, body: text}))}
-        placeholder={strings.notes.placeholder}
+        placeholder={
+          isReadOnly ? strings.notes.noNote : strings.notes.placeholder
+        }
         value={body}
       />
       <View style={styles.byline}>
@@ -102,7 +118,11 @@ function NoteEditor({exhibitId}) {
           variant="caption">
           {strings.notes.neverPresented}
         </Text>
-        {body !== '' && <SaveStatus />}
+        {isReadOnly && !hasWriteFailed ? (
+          <ReadOnlyStatus />
+        ) : (
+          body !== '' && <SaveStatus hasFailed={hasWriteFailed} />
+        )}
       </View>
       {colleagueNotes.map(note => (
         <ColleagueNote key={note.id} note={note} />

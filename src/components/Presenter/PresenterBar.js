@@ -103,10 +103,15 @@ export function PresenterBar() {
           style={styles.barText}
           weight="medium">
           {message}
-          {displayName && (
-            <Text color={colors.white}>{` · ${displayName}`}</Text>
-          )}
         </Text>
+        {displayName && (
+          <Text
+            color={colors.white}
+            numberOfLines={1}
+            style={styles.displayName}>
+            {`· ${displayName}`}
+          </Text>
+        )}
       </View>
       <View style={styles.barControls}>
         <BarControls {...barState} />

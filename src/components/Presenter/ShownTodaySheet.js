@@ -6,6 +6,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {BottomSheet} from 'common/BottomSheet/BottomSheet';
 import {Button} from 'common/Button/Button';
 import {EmptyState} from 'common/EmptyState/EmptyState';
+import {IconButton} from 'common/IconButton/IconButton';
 import {LoadingState} from 'common/LoadingState/LoadingState';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
@@ -13,6 +14,7 @@ import {ExhibitBadge} from 'components/ExhibitBadge/ExhibitBadge';
 import {formatCitation} from 'domain/citation';
 import {NavigationCause} from 'domain/navigationCause';
 import {useServices} from 'hooks/useServices';
+import {useWindowLayout} from 'hooks/useWindowLayout';
 import {formatTime} from 'localization/format';
 import strings from 'localization/strings';
 import {sheetClosed, sheetOpened} from 'store/layout/slice';
@@ -60,6 +62,7 @@ export function ShownTodaySheet() {
   const entries = useSelector(selectShownPages)
     ?.map(entry => ({...entry, exhibit: exhibitsById.get(entry.exhibitId)}))
     .filter(entry => entry.exhibit);
+  const HeaderButton = useWindowLayout().isNarrow ? IconButton : Button;
   const text = strings.presenter;
 
   useEffect(() => {
@@ -75,14 +78,22 @@ export function ShownTodaySheet() {
     <BottomSheet
       headerActions={
         entries?.length > 0 && (
-          <Button icon={Copy} label={text.copyLog} onPress={copyEntries} />
+          <HeaderButton
+            icon={Copy}
+            label={text.copyLog}
+            onPress={copyEntries}
+          />
         )
       }
       onClose={() => dispatch(sheetClosed())}
       title={text.shownToday}>
       {!entries && <LoadingState message={text.loadingLog} />}
       {entries?.length === 0 && (
-        <EmptyState icon={History} message={text.emptyLog} />
+        <EmptyState
+          icon={History}
+          message={text.emptyLog}
+          title={text.emptyLogTitle}
+        />
       )}
       {entries?.length > 0 && (
         <ScrollView nestedScrollEnabled style={styles.shownList}>

@@ -44,7 +44,8 @@ function Preview({path, hasFailed, onRetry}) {
       <EmptyState
         icon={FileX}
         isError
-        message={strings.sharePage.prepareFailed}>
+        message={strings.sharePage.prepareFailed}
+        title={strings.sharePage.prepareFailedTitle}>
         <Button label={strings.common.tryAgain} onPress={onRetry} />
       </EmptyState>
     );

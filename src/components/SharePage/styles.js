@@ -6,10 +6,10 @@ import {radii, sizes} from 'theme/metrics';
 export default StyleSheet.create({
   row: {flexDirection: 'row', gap: 24},
   column: {gap: 12},
-  sidebar: {width: 272},
+  sidebar: {width: 296},
   preview: {borderRadius: radii.control, backgroundColor: colors.pageBackdrop},
   tallPreview: {flex: 1, height: 500},
-  shortPreview: {height: 290},
+  shortPreview: {height: 300},
   pdfFrame: {flex: 1, margin: 12},
   pdf: {flex: 1, backgroundColor: colors.pageBackdrop},
   choice: {

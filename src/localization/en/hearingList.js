@@ -7,7 +7,7 @@ export default {
   loadFailed: 'The hearing list could not be read. Nothing has been deleted.',
   emptyTitle: 'No stops yet',
   empty:
-    'Open a page, zoom to the passage you will put to the witness, and add it here.',
+    'Zoom to the passage that you will put to the witness, then choose Add this page.',
   addPage: 'Add this page',
   addToList: 'Add to hearing list',
   stopAdded: (number, listName) => `Added as stop ${number} of “${listName}”`,

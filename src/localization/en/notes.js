@@ -7,6 +7,8 @@ export default {
   ownNote: 'Your note',
   placeholder: 'What matters in this exhibit?',
   neverPresented: 'Notes are never shown to the tribunal.',
+  noNote: 'You have no note on this exhibit.',
+  readOnly: 'Read-only',
   saved: 'Saved',
   notSaved: 'Not saved',
   tooLong: length =>
@@ -27,6 +29,6 @@ export default {
   emptyTitle: 'No notes or markings yet',
   empty: 'The notes you write and the pages you mark are listed here.',
   write: 'Write a note',
-  noMatchTitle: 'Nothing matches',
-  noMatch: 'No note or marked page matches this filter.',
+  noMatchTitle: 'No matching notes',
+  noMatch: 'No note or marked page matches what you are looking for.',
 };

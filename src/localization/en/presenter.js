@@ -49,7 +49,8 @@ export default {
 
   shownToday: 'Shown today',
   loadingLog: 'Reading today’s log',
-  emptyLog: 'Each page that you present today is listed here, with its time.',
+  emptyLogTitle: 'Nothing shown yet',
+  emptyLog: 'Pages that you present are listed here.',
   copyLog: 'Copy list',
   briefCitation: (title, page) => `${title}, p. ${page}`,
   logCopied: 'List of citations copied',

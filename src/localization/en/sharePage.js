@@ -15,8 +15,8 @@ export default {
   contents: 'The file holds this page only, and no notes.',
   teamOnlyWarning: count =>
     `Includes ${formatCount(count, 'team-only marking')}.`,
-  prepareFailed:
-    'The PDF could not be made. Check that this tablet has free storage.',
+  prepareFailedTitle: 'The PDF could not be made',
+  prepareFailed: 'Check that this tablet has free storage.',
   sendFailed: 'The page could not be shared.',
   removeFailed: 'A temporary copy of a shared page could not be removed.',
 };
