@@ -153,6 +153,7 @@ test('markup on an earlier version', async ({
   await capture('markup-earlier-banner');
 
   await page.getByRole('button', {name: 'Review'}).click();
-  await expect(page.getByRole('dialog').locator('img')).toHaveCount(2);
+  // Each version has a whole-page image and a sharp image of the marked part.
+  await expect(page.getByRole('dialog').locator('img')).toHaveCount(4);
   await capture('markup-earlier-review');
 });
