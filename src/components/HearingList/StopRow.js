@@ -89,6 +89,7 @@ export function StopRow({
         </Text>
         <View style={styles.stopBody}>
           <Touchable
+            accessibilityState={{selected: isCurrent && isOpen}}
             aria-current={isCurrent && isOpen}
             aria-label={strings.hearingList.describeStop(
               index + 1,
