@@ -13,6 +13,7 @@ import {useWindowLayout} from 'hooks/useWindowLayout';
 import {selectIsPanelOpen} from 'store/layout/slice';
 import {selectMatterId} from 'store/matter/selectors';
 import {selectToast} from 'store/toast/slice';
+import {selectIsGuest} from 'store/workspace/slice';
 import {colors} from 'theme/colors';
 import {sizes} from 'theme/metrics';
 import styles, {CARD_MARGIN} from './styles';
@@ -21,18 +22,23 @@ const TONE_ICONS = {info: Info, success: CircleCheck, error: CircleAlert};
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10000;
 const PAGE_STRIP_CLEARANCE = 108;
+const EDGE_CLEARANCE = 24;
 
-/** Returns the width of the rail and the panel, so that a toast can be centered on the Viewer. */
-function useViewerOffset() {
+/** Returns the width of the rail and the panel, so that a toast can be centered beside them. */
+function useContentOffset() {
   const {isCompact} = useWindowLayout();
   const isMatterOpen = Boolean(useSelector(selectMatterId));
   const isPanelDocked = useSelector(selectIsPanelOpen) && !isCompact;
-  return isMatterOpen ? sizes.rail + (isPanelDocked ? sizes.panel : 0) : 0;
+  const isGuest = useSelector(selectIsGuest);
+  if (!isMatterOpen) {
+    return isGuest ? 0 : sizes.rail;
+  }
+  return sizes.rail + (isPanelDocked ? sizes.panel : 0);
 }
 
 function ToastCard({toast: {tone, message, button}}) {
   const dispatch = useDispatch();
-  const marginLeft = useViewerOffset() + CARD_MARGIN;
+  const marginLeft = useContentOffset() + CARD_MARGIN;
   return (
     <View
       role="alert"
@@ -63,6 +69,8 @@ const toastRenderers = {
 export function ToastHost() {
   const toast = useSelector(selectToast);
   const insets = useSafeAreaInsets();
+  const isMatterOpen = Boolean(useSelector(selectMatterId));
+  const clearance = isMatterOpen ? PAGE_STRIP_CLEARANCE : EDGE_CLEARANCE;
 
   useEffect(() => {
     if (!toast) {
@@ -80,7 +88,7 @@ export function ToastHost() {
 
   return (
     <Toast
-      bottomOffset={insets.bottom + PAGE_STRIP_CLEARANCE}
+      bottomOffset={insets.bottom + clearance}
       config={toastRenderers}
       position="bottom"
       type="card"
