@@ -5,19 +5,21 @@ import {useWindowLayout} from 'hooks/useWindowLayout';
 import strings from 'localization/strings';
 import {colors} from 'theme/colors';
 import {MarkedPage} from './MarkedPage';
-import styles, {PITCH_END} from './styles';
+import styles, {HERO_FRACTION, HERO_PADDING, PITCH_END} from './styles';
 
-// MarkedPage with a margin at its right.
-const PAGE_WIDTH = 630;
-// The narrowest window in which MarkedPage fits below the pitch unscaled.
-const FULL_SCALE_WIDTH = 1180;
+// The width of MarkedPage with the margin at its right, in each layout.
+const PAGE_WIDTH_BESIDE_PITCH = 630;
+const PAGE_WIDTH_BELOW_PITCH = 593;
 
 /** The navy half of Welcome: beside the form in landscape, above it otherwise. */
 export function Hero() {
   const {width, isCompact, isNarrow} = useWindowLayout();
   const pageScale = isCompact
-    ? (width - PITCH_END) / PAGE_WIDTH
-    : Math.min(1, width / FULL_SCALE_WIDTH);
+    ? (width - PITCH_END) / PAGE_WIDTH_BESIDE_PITCH
+    : Math.min(
+        1,
+        (width * HERO_FRACTION - HERO_PADDING) / PAGE_WIDTH_BELOW_PITCH,
+      );
   return (
     <View
       style={[

@@ -2,17 +2,20 @@ import {StyleSheet} from 'react-native';
 import {colors} from 'theme/colors';
 import {sizes} from 'theme/metrics';
 
+export const HERO_FRACTION = 0.55;
+export const HERO_PADDING = 56;
 export const PITCH_END = 464;
+const FORM_WIDTH = 378;
 
 export default StyleSheet.create({
   screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.card},
   hero: {
-    paddingHorizontal: 56,
+    paddingHorizontal: HERO_PADDING,
     paddingTop: 48,
     backgroundColor: colors.navy,
     overflow: 'hidden',
   },
-  heroBeside: {width: '55%'},
+  heroBeside: {width: `${HERO_FRACTION * 100}%`},
   heroAbove: {paddingBottom: 24},
   narrowHero: {paddingHorizontal: 32, paddingTop: 24, paddingBottom: 0},
   brand: {flexDirection: 'row', alignItems: 'center', gap: 12},
@@ -36,9 +39,9 @@ export default StyleSheet.create({
     justifyContent: 'center',
   },
   formColumn: {width: '100%'},
-  wideFormColumn: {maxWidth: 378},
+  wideFormColumn: {maxWidth: FORM_WIDTH},
   form: {gap: 24},
-  heading: {gap: 4},
+  heading: {maxWidth: FORM_WIDTH, gap: 4},
   separator: {flexDirection: 'row', alignItems: 'center', gap: 8},
   rule: {flex: 1, height: 1, backgroundColor: colors.divider},
   sampleButton: {minHeight: 48},
