@@ -74,7 +74,8 @@ test('jumps to a year among 20,000 exhibits, and renders only nearby rows', asyn
 test('the year stays at the top while its exhibits scroll', async ({page}) => {
   await page.evaluate(showLargeMatter);
   await jumpToYear(page, '2015');
-  await getRow(page, /C-14001 /).hover();
+  await expect(getRow(page, /C-14001 /)).toBeInViewport();
+  await page.getByTestId('chronology-list').hover();
 
   await page.mouse.wheel(0, 2000);
 
