@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {formatLabel, getExhibitId, parseLabel} from './label.js';
 import {
   createIntegerSchema,
+  createTextSchema,
   formatIssuePath,
   rectSchema,
   sha256Schema,
@@ -71,7 +72,7 @@ const idSchema = v.pipe(
   uuidSchema,
   v.check(id => id === id.toLowerCase(), 'not in lower case'),
 );
-const titleSchema = v.pipe(v.string(), v.maxLength(BUNDLE_LIMITS.titleLength));
+const titleSchema = createTextSchema(BUNDLE_LIMITS.titleLength);
 const nameSchema = v.pipe(titleSchema, v.nonEmpty('empty'));
 const positiveIntegerSchema = createIntegerSchema(1);
 const labelSchema = v.pipe(
@@ -143,7 +144,7 @@ const manifestSchema = v.object({
 const textFileSchema = v.object({
   pages: v.array(
     v.object({
-      text: v.pipe(v.string(), v.maxLength(BUNDLE_LIMITS.pageTextLength)),
+      text: createTextSchema(BUNDLE_LIMITS.pageTextLength),
       needsOcr: v.boolean(),
     }),
   ),

@@ -72,6 +72,22 @@ test.each(['2022', '2022-03', '2020-02-29', null])(
   },
 );
 
+test('measures a title in code points', () => {
+  const parseTitle = length =>
+    parseManifest(
+      createManifest({
+        exhibits: [createExhibit('C-41', {title: '𠮷'.repeat(length)})],
+      }),
+    );
+
+  expect(() => parseTitle(BUNDLE_LIMITS.titleLength)).not.toThrow();
+  expectError(
+    () => parseTitle(BUNDLE_LIMITS.titleLength + 1),
+    'INVALID',
+    'exhibits[0].title',
+  );
+});
+
 test('accepts a link to an exhibit that is not in the bundle', () => {
   const manifest = createManifest({links: [createLink({label: 'R-99'})]});
 

@@ -6,11 +6,26 @@ export function createIntegerSchema(minValue = Number.MIN_SAFE_INTEGER) {
   return v.pipe(v.number(), v.safeInteger(), v.minValue(minValue));
 }
 
-/** Unlike `v.uuid()`, it checks the version and variant, as deriving an exhibit's id requires. */
+/** `maxLength` is in code points. They are counted only in a long text, since counting is slow. */
+export function createTextSchema(maxLength) {
+  const codePointSchema = v.pipe(v.string(), v.maxCodePoints(maxLength));
+  return v.pipe(
+    v.string(),
+    v.check(
+      text => text.length <= maxLength || v.is(codePointSchema, text),
+      `longer than ${maxLength} characters`,
+    ),
+  );
+}
+
+/** An RFC 9562 UUID, as deriving an exhibit's id requires. */
 export const uuidSchema = v.pipe(v.string(), v.check(isUuid, 'not a UUID'));
 
-/** An id that the server assigns, of any UUID version. */
-export const serverIdSchema = v.pipe(v.string(), v.uuid());
+/** An id from the server, which unlike `v.uuid()` accepts any version and variant. */
+export const serverIdSchema = v.pipe(
+  v.string(),
+  v.regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'not a UUID'),
+);
 
 export const sha256Schema = v.pipe(
   v.string(),

@@ -2,6 +2,7 @@ import {v5 as createUuidV5} from 'uuid';
 import * as v from 'valibot';
 import {
   createIntegerSchema,
+  createTextSchema,
   fractionSchema,
   rectSchema,
   sha256Schema,
@@ -52,7 +53,7 @@ export const markupContentSchema = v.object({
 /** A note without the fields of its sync record. A cleared note has an empty `body`. */
 export const noteContentSchema = v.object({
   exhibitId: uuidSchema,
-  body: v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH)),
+  body: createTextSchema(MAX_NOTE_LENGTH),
 });
 
 /** Derives the id on which all tablets of one author agree. */
