@@ -1,3 +1,4 @@
+import {constants} from 'node:os';
 import {Option, program} from 'commander';
 import {runCreateCommand, runInspectCommand} from './commands.js';
 import {InputError} from './report.js';
@@ -53,8 +54,10 @@ program
   .action(runInspectCommand);
 
 // Exiting, unlike the default reaction to a signal, runs the removal of temporary files.
-process.once('SIGINT', () => process.exit(130));
-process.once('SIGTERM', () => process.exit(143));
+// The listeners stay registered, so that a second Ctrl-C does not interrupt the removal.
+for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
+  process.on(signal, () => process.exit(128 + constants.signals[signal]));
+}
 
 program.parseAsync().catch(error => {
   const systemCause =

@@ -1,10 +1,12 @@
-import {spawnSync} from 'node:child_process';
-import {existsSync} from 'node:fs';
+import {spawn, spawnSync} from 'node:child_process';
+import {once} from 'node:events';
+import {existsSync, mkdirSync, readdirSync, watch} from 'node:fs';
 import path from 'node:path';
 import {
   createMatterDirectory,
   createTextPdf,
   readJsonFile,
+  writeFiles,
 } from '../dev/testing/matterDirectory';
 
 const PASSPHRASE = {ADDUCE_PASSPHRASE: 'correct horse'};
@@ -65,6 +67,32 @@ test('create exits with 1 and the report on an error', () => {
       /Must be fixed:.*--date-order.*No bundle was written/s,
     ),
   });
+});
+
+test.each([
+  ['SIGHUP', 129],
+  ['SIGINT', 130],
+  ['SIGTERM', 143],
+])('%s removes the partly written bundle', async (signal, expectedStatus) => {
+  // Reading these pages leaves time for the signal to arrive.
+  await writeFiles(directory, {
+    'C-2.pdf': createTextPdf(Array(500).fill('Page')),
+  });
+  const outputDirectory = path.join(directory, 'output');
+  mkdirSync(outputDirectory);
+  const watcher = watch(outputDirectory);
+  const companion = spawn(process.execPath, [
+    path.resolve('companion/main.js'),
+    ...['create', directory, '--date-order', 'dmy'],
+    ...['--output', path.join(outputDirectory, 'a.adduce')],
+  ]);
+  await once(watcher, 'change');
+  watcher.close();
+
+  companion.kill(signal);
+
+  expect(await once(companion, 'exit')).toEqual([expectedStatus, null]);
+  expect(readdirSync(outputDirectory)).toEqual([]);
 });
 
 test('paths are relative to the directory in which npm was started', () => {

@@ -10,7 +10,12 @@ const STEP_NAMES = {
 /** Runs `operation(onProgress)` with a progress bar, which only a terminal shows. */
 export async function runWithProgressBar(operation) {
   const bar = new cliProgress.SingleBar(
-    {format: '{step} {bar} {percentage}%', clearOnComplete: true},
+    {
+      format: '{step} {bar} {percentage}%',
+      clearOnComplete: true,
+      // The default turns the terminal's line wrapping off, and Ctrl-C would leave it off.
+      linewrap: true,
+    },
     cliProgress.Presets.shades_classic,
   );
   try {
