@@ -108,12 +108,17 @@ describe('with a ZipThread', () => {
 
   afterEach(() => zipThread.destroy());
 
-  test.each([0, 1, 20])(
-    'writes the same archive of %i entries as without one',
-    async entryCount => {
+  test.each([
+    [0, 300_000],
+    [1, 300_000],
+    [20, 300_000],
+    [2, 20e6],
+  ])(
+    'writes the same archive of %i entries of %i bytes as without one',
+    async (entryCount, byteCount) => {
       const entries = Array.from({length: entryCount}, (_, index) => ({
         name: `${index}.pdf`,
-        content: Buffer.alloc(300_000, index),
+        content: Buffer.alloc(byteCount, index),
       }));
       await writeArchive({outputPath, entries});
       const expectedHash = hashBytes(readFileSync(outputPath));
@@ -123,6 +128,19 @@ describe('with a ZipThread', () => {
       expect(hashBytes(readFileSync(outputPath))).toBe(expectedHash);
     },
   );
+
+  test('reads no batch ahead of a large one', async () => {
+    let readCount = 0;
+    function* generateBatches() {
+      while (true) {
+        yield [{name: `${++readCount}.pdf`, content: Buffer.alloc(20e6)}];
+      }
+    }
+
+    await zipThread.encodeZip(generateBatches()).next();
+
+    expect(readCount).toBe(1);
+  });
 
   test('rejects and leaves no file if the worker throws', async () => {
     const entries = [{name: '', content: Buffer.from('%PDF')}];

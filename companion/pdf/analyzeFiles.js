@@ -8,6 +8,9 @@ const BASE_TIMEOUT_MS = 120_000;
 const TIMEOUT_MS_PER_MEGABYTE = 60_000;
 const MAX_TIMEOUT_MS = 3_600_000;
 
+// pdf.js holds a whole file in memory, so larger ones are read one at a time.
+const MAX_CONCURRENT_FILE_BYTES = 64e6;
+
 function getTimeout({size}) {
   return Math.min(
     BASE_TIMEOUT_MS + (size / 1e6) * TIMEOUT_MS_PER_MEGABYTE,
@@ -54,30 +57,39 @@ async function waitForTask({file, result}) {
  * the others. `text` is the bytes or the path of the text file.
  */
 export async function* analyzeFiles(files, {pool, cache}) {
+  const tasks = [];
+  const sequentialFiles = [];
+  function scheduleFile(file) {
+    if (file.size > MAX_CONCURRENT_FILE_BYTES) {
+      sequentialFiles.push(file);
+    } else {
+      tasks.push(startTask(file, {pool, cache}));
+    }
+  }
+
   // Starting with the largest files keeps every thread busy until the end.
-  const tasks = files
+  files
     .filter(file => !cache.isCurrent(file))
     .sort((first, second) => second.size - first.size)
-    .map(file => startTask(file, {pool, cache}));
+    .forEach(scheduleFile);
   for (const file of files.filter(item => cache.isCurrent(item))) {
     const entry = cache.readEntry(file);
     if (entry) {
       yield {file, ...entry};
     } else {
-      tasks.push(startTask(file, {pool, cache}));
+      scheduleFile(file);
     }
   }
-  const interruptedFiles = [];
   for (const task of tasks) {
     const result = await waitForTask(task);
     if (result.analysis.failure === INTERRUPTED) {
-      interruptedFiles.push(task.file);
+      // A thread reads several files at once, so each is read alone to find the one at fault.
+      sequentialFiles.push(task.file);
     } else {
       yield result;
     }
   }
-  // A thread reads several files at once, so each is read alone to find the one at fault.
-  for (const file of interruptedFiles) {
+  for (const file of sequentialFiles) {
     yield await waitForTask(startTask(file, {pool, cache}));
   }
 }

@@ -12,10 +12,10 @@ const OUT_OF_MEMORY = Object.assign(new Error('out of memory'), {
   code: 'ERR_WORKER_OUT_OF_MEMORY',
 });
 
-async function getAnalyses(run) {
+async function getAnalyses(run, files = [FILE]) {
   const cache = new AnalysisCache(createTemporaryDirectory());
   const analyses = [];
-  for await (const {analysis} of analyzeFiles([FILE], {pool: {run}, cache})) {
+  for await (const {analysis} of analyzeFiles(files, {pool: {run}, cache})) {
     analyses.push(analysis);
   }
   return analyses;
@@ -30,6 +30,24 @@ test('reads a file again if another file ended its thread', async () => {
     .mockResolvedValueOnce({pageCount: 3, pages: []});
 
   expect(await getAnalyses(run)).toMatchObject([{pageCount: 3}]);
+});
+
+test.each([
+  [1e6, 3],
+  [500e6, 1],
+])('reads files of %i bytes %i at a time', async (size, expectedCount) => {
+  const concurrentCounts = [];
+  let runningCount = 0;
+  async function run() {
+    concurrentCounts.push(++runningCount);
+    await new Promise(setImmediate);
+    runningCount--;
+    return {pageCount: 1, pages: []};
+  }
+
+  await getAnalyses(run, Array(3).fill({...FILE, size}));
+
+  expect(Math.max(...concurrentCounts)).toBe(expectedCount);
 });
 
 test('fails a file that runs out of memory on its own', async () => {

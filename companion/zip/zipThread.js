@@ -4,6 +4,33 @@ import {Worker} from 'node:worker_threads';
 import {getTransferList} from './transferList.js';
 
 const MAX_PENDING_BATCH_COUNT = 4;
+const LARGE_BATCH_BYTES = 16e6;
+
+function isLargeBatch(batch) {
+  const byteCount = batch.reduce((sum, {content}) => sum + content.length, 0);
+  return byteCount > LARGE_BATCH_BYTES;
+}
+
+/** Splits `batches` after each large one into groups, which must be read in turn. */
+function* splitAfterLargeBatches(batches) {
+  let isDone = false;
+  async function* generateGroup() {
+    let isLarge = false;
+    while (!isLarge) {
+      const {done, value: batch} = await batches.next();
+      if (done) {
+        isDone = true;
+        return;
+      }
+      // A transferred buffer has no length, so this precedes the `yield`.
+      isLarge = isLargeBatch(batch);
+      yield batch;
+    }
+  }
+  while (!isDone) {
+    yield generateGroup();
+  }
+}
 
 /** Runs `encodeZip` for one archive in a worker thread, which starts loading at once. */
 export class ZipThread {
@@ -23,18 +50,21 @@ export class ZipThread {
   }
 
   /**
-   * Reads a few batches ahead of the worker, so that both threads work and memory stays bounded.
+   * Reads a few batches ahead of the worker, so that both threads work, but none ahead of a large
+   * one, so that only one large PDF is in memory.
    * Each entry's `content` is transferred, so the caller must not use it afterwards.
    */
   async *encodeZip(batches) {
-    yield* Readable.from(batches, {highWaterMark: 1}).map(
-      batch =>
-        this.requestChunk(
-          batch,
-          getTransferList(batch.map(entry => entry.content)),
-        ),
-      {concurrency: MAX_PENDING_BATCH_COUNT},
-    );
+    for (const group of splitAfterLargeBatches(batches)) {
+      yield* Readable.from(group, {highWaterMark: 1}).map(
+        batch =>
+          this.requestChunk(
+            batch,
+            getTransferList(batch.map(entry => entry.content)),
+          ),
+        {concurrency: MAX_PENDING_BATCH_COUNT},
+      );
+    }
     yield await this.requestChunk(null);
   }
 
