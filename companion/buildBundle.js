@@ -21,7 +21,7 @@ import {reviewDocuments} from './pdf/reviewDocuments.js';
 import {InputError, Report} from './report.js';
 import {listFiles} from './source/listFiles.js';
 import {readSource} from './source/readSource.js';
-import {writeBundle} from './writeBundle.js';
+import {ChangedFileError, writeBundle} from './writeBundle.js';
 
 /** Abandons the bundle that is being written. The report already has the errors. */
 class ReportedError extends Error {}
@@ -198,6 +198,12 @@ async function writeRevision(input, options, {pool, zipThread}, report) {
     zipThread,
     documents: generateDocuments(),
     manifest: completeManifest,
+  }).catch(error => {
+    // Some file systems let a file change and keep its fingerprint, so every retry would fail too.
+    if (error instanceof ChangedFileError) {
+      cache.invalidate();
+    }
+    throw error;
   });
   await writeMatterFile(directory, {
     ...matter,

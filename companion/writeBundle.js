@@ -13,6 +13,9 @@ import {InputError} from './report.js';
 
 const BATCH_BYTES = 2 * 1024 * 1024;
 
+/** A file's content does not have the hash that was computed for it earlier. */
+export class ChangedFileError extends InputError {}
+
 export function getManifestEntry(manifest) {
   return {
     name: MANIFEST_ENTRY_NAME,
@@ -33,7 +36,7 @@ function readEntryContent({content, sha256}) {
   }
   const bytes = readFileSync(content);
   if (hashBytes(bytes) !== sha256) {
-    throw new InputError(
+    throw new ChangedFileError(
       `"${content}" changed while the bundle was being made. Try again.`,
     );
   }
@@ -115,7 +118,10 @@ export async function writeBundle({manifest, documents, ...archiveOptions}) {
   async function* generateEntries() {
     const storedHashes = new Set();
     for await (const document of documents) {
-      if (!storedHashes.has(document.sha256)) {
+      if (storedHashes.has(document.sha256)) {
+        // This throws if the duplicate has changed, when it is a duplicate no longer.
+        readEntryContent({content: document.pdf, sha256: document.sha256});
+      } else {
         storedHashes.add(document.sha256);
         yield* getDocumentEntries(document);
       }

@@ -1,5 +1,6 @@
-import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {readCacheFile, writeCacheFile} from '../cacheFile.js';
 import {hashBytes} from '../hash.js';
 import {Report} from '../report.js';
 import {readIndex} from './readIndex.js';
@@ -16,16 +17,6 @@ function getCacheKey(file) {
   }
 }
 
-/** A damaged entry counts as missing. */
-function readEntry(entryPath, key) {
-  try {
-    const entry = JSON.parse(readFileSync(entryPath, 'utf8'));
-    return entry.key === key ? entry : null;
-  } catch {
-    return null;
-  }
-}
-
 /**
  * Returns the result of `readIndex`, from `cacheDirectory` if `file` has not changed since the last
  * run. Loading the XLSX library takes about as long as all the rest of a rebuild.
@@ -33,8 +24,8 @@ function readEntry(entryPath, key) {
 export async function readCachedIndex(file, cacheDirectory, report) {
   const entryPath = path.join(cacheDirectory, FILE_NAME);
   const key = getCacheKey(file);
-  const entry = key && readEntry(entryPath, key);
-  if (entry) {
+  const entry = readCacheFile(entryPath);
+  if (key && entry?.key === key) {
     report.addFindings(entry.findings);
     return entry.rows;
   }
@@ -42,7 +33,7 @@ export async function readCachedIndex(file, cacheDirectory, report) {
   try {
     const rows = await readIndex(file, findings);
     mkdirSync(cacheDirectory, {recursive: true});
-    writeFileSync(entryPath, JSON.stringify({key, rows, findings}));
+    writeCacheFile(entryPath, {key, rows, findings});
     return rows;
   } finally {
     report.addFindings(findings);

@@ -6,6 +6,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import {readCacheFile, writeCacheFile} from '../cacheFile.js';
 import {hashBytes} from '../hash.js';
 
 /** The number changes with the output of `analyzePdf`, which discards older caches. */
@@ -21,13 +22,7 @@ export class AnalysisCache {
   constructor(directory) {
     mkdirSync(directory, {recursive: true});
     this.directory = directory;
-    try {
-      this.entries = new Map(
-        JSON.parse(readFileSync(this.getPath(INDEX_NAME), 'utf8')),
-      );
-    } catch {
-      this.entries = new Map();
-    }
+    this.entries = new Map(readCacheFile(this.getPath(INDEX_NAME)));
   }
 
   getPath(name) {
@@ -79,13 +74,18 @@ export class AnalysisCache {
     return JSON.parse(readFileSync(this.getPath(layoutSha256), 'utf8'));
   }
 
+  /** Makes the next run read every PDF. */
+  invalidate() {
+    rmSync(this.getPath(INDEX_NAME), {force: true});
+  }
+
   /** Replaces the cache with the `analysis` of each of `documents`. */
   save(documents) {
     const entries = documents.map(({file, analysis}) => [
       file.relativePath,
       {fingerprint: file.fingerprint, analysis},
     ]);
-    writeFileSync(this.getPath(INDEX_NAME), JSON.stringify(entries));
+    writeCacheFile(this.getPath(INDEX_NAME), entries);
     const usedNames = new Set([
       INDEX_NAME,
       ...documents.flatMap(({analysis}) => getContentHashes(analysis)),
