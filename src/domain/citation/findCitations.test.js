@@ -1,4 +1,5 @@
 import {findCitations} from './findCitations.js';
+import awardForms from './fixtures/awardForms.json';
 import footnoteForms from './fixtures/footnoteForms.json';
 import furtherForms from './fixtures/furtherForms.json';
 import mixedForms from './fixtures/mixedForms.json';
@@ -23,6 +24,7 @@ describe.each([
   ['further forms', furtherForms],
   ['footnote forms', footnoteForms],
   ['mixed forms', mixedForms],
+  ['forms of awards', awardForms],
 ])('%s', (_, sentences) => {
   const labels = new Set(
     sentences.flatMap(({expected}) => expected.map(({label}) => label)),
@@ -65,6 +67,19 @@ test.each([
   ['another exhibit’s page', 'C-41 and R-7, pp. 3 and 5 respectively.', [1, 1]],
   ['the page of an earlier clause', 'As noted at p. 12, C-41 is a draft.', [1]],
   ['a page of a submission', 'See page 8 of the Reply (C-41).', [1]],
+  [
+    'a page of the reply to a notice of arbitration',
+    'Reply to the Notice of Arbitration, p. 8 (C-41).',
+    [1],
+  ],
+  ['a page of an abbreviated submission', 'SoD, p. 12 (C-41).', [1]],
+  ['a page of a hearing day', 'Day 3, p. 112, lines 4-9 (C-41).', [1]],
+  ['a page of the hearing bundle', 'C-41, Hearing Bundle, p. 1204.', [1]],
+  [
+    'a page of a document that mentions the exhibit',
+    'C-41, Letter, mentioned in the Lund Report at p. 7.',
+    [1],
+  ],
   [
     'a page of another document',
     'Page 8 of the Report cites the lease (C-41).',

@@ -14,7 +14,12 @@ const PAGE_NUMBER =
 const RANGE_END = `(?:${SPACE}${DASH}${SPACE}\\d{1,5})?`;
 const FURTHER_PAGES = `(?:${SPACE}(?:${DASH}|,|and|to|&)${SPACE}\\d{1,5}){0,4}`;
 const EXPLICIT_PAGE = `(?:at\\s{1,4})?${PAGE_KEYWORD}${SPACE}${PAGE_NUMBER}${RANGE_END}`;
-const PARAGRAPH = `,${SPACE}(?:¶{1,2}|§{1,2}|paras?\\.?)${SPACE}\\d{1,5}${RANGE_END}`;
+const SUBDIVISION_KEYWORD = createAlternation(`
+  ¶{1,2} §{1,2} paras? paragraphs? notes? footnotes? fn n clause cl section
+  article art table figure item lines?
+`);
+/** A part of the cited page: ", para. 12" or ", note 4.2". */
+const SUBDIVISION = `,${SPACE}${SUBDIVISION_KEYWORD}\\.?${SPACE}\\d{1,5}(?:\\.\\d{1,3}){0,3}${RANGE_END}`;
 const REPORTING_VERB = createAlternation(`
   shows states says records confirms provides reads notes explains is was
 `);
@@ -45,9 +50,9 @@ const DESCRIPTION_START_PATTERN = new RegExp(
 );
 const OTHER_OWNER_PATTERN = compilePattern(
   `^${FURTHER_PAGES}(?:,?\\s{1,4}respectively|`,
-  `\\s{1,4}(?:of\\s{1,4}(?!\\d|(?:the\\s)?pdf)|above|below|supra|infra))`,
+  `\\s{1,4}(?:of\\s{1,4}(?!\\d|which\\b|(?:the\\s)?pdf)|above|below|supra|infra))`,
 );
-const LEADING_PAGE = `(?:(?:^|[\\s(])${PAGE_KEYWORD}|,${SPACE}at)${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}(?:${PARAGRAPH})?`;
+const LEADING_PAGE = `(?:(?:^|[\\s(])${PAGE_KEYWORD}|,${SPACE}at)${SPACE}${PAGE_NUMBER}${FURTHER_PAGES}(?:${SUBDIVISION})?`;
 const PAGE_BEFORE_PATTERN = compilePattern(
   `${LEADING_PAGE}(?:,?${SPACE}[(\\[]|(,)${SPACE}|\\s{1,4}in\\s{1,4})$`,
 );
@@ -62,26 +67,33 @@ const TITLE_PATTERN =
 /** Leaves a quotation's last character, which may end the sentence. */
 const QUOTATION_PATTERN = /(["“])[^"“”]*([^"“”]["”])/g;
 
+/** The pleading, but not correspondence: "Reply Letter", "Reply to Notice of Default". */
+const REPLY = `Reply(?!\\s(?:to\\s(?:the\\s)?)?(?:Letter|E-?mail|Notice\\sof\\s(?!Arbitration)))`;
 /** Documents of the proceedings, whose page numbers are not the exhibit's. */
 const SUBMISSION_PATTERN = new RegExp(
   `\\b${createAlternation(`
-    Memorial Rejoinder Reply Defence Defense Brief Submissions? Skeleton
-    Transcript Tr Statement\\sof\\sClaim Request\\sfor\\sArbitration
+    Memorial Rejoinder ${REPLY} Defence Defense Brief Submissions? Skeleton
+    Statement\\sof\\sClaim Request\\sfor\\sArbitration Notice\\sof\\sArbitration
+    Answer\\sto\\sthe\\sRequest (?:Opening|Closing)\\s(?:Statement|Presentation)
+    So[CD] SO[CD] RfA NoA [CR]?PHB Mem Rej Transcript Tr Day\\s\\d{1,2}
+    Hearing\\sBundle
   `)}\\b`,
 );
 /** Words that turn a description into a sentence, or towards another document. */
 const PROSE_PATTERN = compilePattern(
   `\\b${createAlternation(`
     see cf compare contrast citing cited quoting quoted discussed referring
-    referred attached annexed enclosing reproduced but which whereas while
+    referred relied mentioned described summari[sz]ed analy[sz]ed addressed
+    attached annexed enclosing reproduced but which whereas while
     is are was were has had
   `)}\\b|,\\s{1,4}and\\b`,
 );
 const ABBREVIATION_PATTERN = compilePattern(
   `\\b(?:[a-z]|${createAlternation(`
-    mr mrs ms dr prof capt messrs no nos vs art arts para paras vol ed cl sec ch
-    co inc ltd corp rev st tr jan feb mar apr jun jul aug sep sept oct nov dec
-    arb int intl rep ser supp doc yb comp disp econ env transnat
+    mr mrs ms dr prof messrs mme mlle sr sra jr hon amb eng ing lic capt col gen
+    lt maj sgt adm gov sen no nos vs art arts para paras vol ed cl sec ch co inc
+    ltd corp rev st tr jan feb mar apr jun jul aug sep sept oct nov dec arb int
+    intl rep ser supp doc yb comp disp econ env transnat
   `)})\\.`,
 );
 // A semicolon, a full stop or a blank line.
