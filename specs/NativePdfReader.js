@@ -4,7 +4,13 @@ import {TurboModuleRegistry} from 'react-native';
 
 type Dimensions = {width: number, height: number};
 type PageRect = {x: number, y: number, width: number, height: number};
-type Word = {text: string, lineIndex: number, ...PageRect};
+type Word = {
+  text: string,
+  lineIndex: number,
+  ...PageRect,
+  // Only for a word with a digit: one rect for each UTF-16 code unit that has a box.
+  characterRects?: Array<PageRect>,
+};
 type Link = {rect: PageRect, uri: string};
 
 // Pages count from 1. Rects are fractions of the displayed page.

@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+import {splitFootnoteMarks} from 'domain/citation/footnoteMarks';
 import NativePdfReader from '../../specs/NativePdfReader';
 import {getFileUri} from './fileUri';
 
@@ -22,6 +24,13 @@ async function renderPage(isBackground, request) {
   return {uri: getFileUri(outputPath)};
 }
 
+async function getPageWords(isBackground, path, page) {
+  const words = await NativePdfReader.getPageWords(isBackground, path, page);
+  return splitFootnoteMarks(words, {
+    hasGlyphSizedBoxes: Platform.OS === 'android',
+  });
+}
+
 /** The native module rejects with values of `ErrorCode`. */
 function createReader({isBackground}) {
   return {
@@ -29,8 +38,7 @@ function createReader({isBackground}) {
     getPageSize: (path, page) =>
       NativePdfReader.getPageSize(isBackground, path, page),
     renderPage: request => renderPage(isBackground, request),
-    getPageWords: (path, page) =>
-      NativePdfReader.getPageWords(isBackground, path, page),
+    getPageWords: (path, page) => getPageWords(isBackground, path, page),
     getPageLinks: (path, page) =>
       NativePdfReader.getPageLinks(isBackground, path, page),
     closeDocuments: () => NativePdfReader.closeDocuments(isBackground),

@@ -5,7 +5,7 @@ jest.mock('../../specs/NativePdfReader', () => ({
   getPageCount: jest.fn(),
   getPageSize: jest.fn(),
   renderPage: jest.fn(),
-  getPageWords: jest.fn(),
+  getPageWords: jest.fn(async () => []),
   getPageLinks: jest.fn(),
   closeDocuments: jest.fn(),
 }));
@@ -47,6 +47,20 @@ test.each([
   [4097, 4096],
 ])('rejects an image of %d × %d pixels', async (width, height) => {
   await expect(renderPage(width, height)).rejects.toThrow(RangeError);
+});
+
+test('returns a footnote mark as a word of its own', async () => {
+  const characterRects = [
+    {x: 0.1, y: 0.1, width: 0.01, height: 0.012},
+    {x: 0.11, y: 0.098, width: 0.007, height: 0.008},
+  ];
+  NativePdfReader.getPageWords.mockResolvedValueOnce([
+    {text: '37', lineIndex: 0, characterRects},
+  ]);
+
+  const words = await createPdfReader().getPageWords('/a.pdf', 3);
+
+  expect(words.map(word => word.text)).toEqual(['3', '7']);
 });
 
 describe.each([

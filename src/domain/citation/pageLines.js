@@ -17,10 +17,15 @@ export function getMedian(values) {
 }
 
 /** Returns the clockwise rotation of the text of `pageWords` on their page. */
-function findTextRotation(pageWords) {
+export function findTextRotation(pageWords) {
   const wordLists = [...groupBy(pageWords, word => word.lineIndex).values()];
-  const dx = sumBy(wordLists, words => words.at(-1).x - words[0].x);
-  const dy = sumBy(wordLists, words => words.at(-1).y - words[0].y);
+  const sumAdvances = getPosition =>
+    sumBy(
+      wordLists,
+      words => getPosition(words.at(-1)) - getPosition(words[0]),
+    );
+  const dx = sumAdvances(({x, width}) => x + width / 2);
+  const dy = sumAdvances(({y, height}) => y + height / 2);
   if (Math.abs(dx) >= Math.abs(dy)) {
     return dx >= 0 ? 0 : 180;
   }
