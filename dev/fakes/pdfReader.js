@@ -1,3 +1,4 @@
+import {createSerialQueue} from 'domain/serialQueue';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
 import {getPageLinks, getPageWords} from '../../companion/pdf/pageContent';
 
@@ -37,13 +38,7 @@ export function createFakePdfReader({driver, fileSystem, environment}) {
   // Ordered from least to most recently used.
   const documents = new Map();
   let worker = null;
-  let lastCall = Promise.resolve();
-
-  function runInOrder(operation) {
-    const result = lastCall.then(operation);
-    lastCall = result.catch(() => {});
-    return result;
-  }
+  const {runInOrder} = createSerialQueue();
 
   async function loadDocument(path) {
     const pdfjs = await environment.loadPdfjs();

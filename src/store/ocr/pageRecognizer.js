@@ -1,3 +1,4 @@
+import {createSerialQueue} from 'domain/serialQueue';
 import {recognizePage} from './recognizePage';
 
 /**
@@ -8,18 +9,12 @@ import {recognizePage} from './recognizePage';
 export function createPageRecognizer(services) {
   const {fileSystem} = services;
   const imageDirectory = `${fileSystem.cacheDirectory}/ocrImages`;
-  let lastOperation = Promise.resolve();
-
-  function runInOrder(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
+  const {runInOrder, waitUntilIdle} = createSerialQueue();
 
   return {
     recognizePage: source =>
       runInOrder(() => recognizePage(services, source, imageDirectory)),
-    waitUntilIdle: () => lastOperation,
+    waitUntilIdle,
     /** Removes the images of a page during which the app ended. */
     removeImages: () => runInOrder(() => fileSystem.remove(imageDirectory)),
   };

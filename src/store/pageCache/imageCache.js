@@ -1,4 +1,5 @@
 import {getImageSize, getRequestKey} from 'domain/pageImage';
+import {createSerialQueue} from 'domain/serialQueue';
 import {ErrorCode, ServiceError} from 'services/errorCodes';
 
 /** Waiting renders start in ascending order of priority. */
@@ -33,13 +34,7 @@ export function createImageCache({services, getPageSize, maxPixelCount}) {
   const directory = `${fileSystem.cacheDirectory}/pageImages`;
   // Ordered from least to most recently used.
   const entries = new Map();
-  let lastOperation = Promise.resolve();
-
-  function runInOrder(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
+  const {runInOrder} = createSerialQueue();
 
   function removeEntry(entry) {
     const key = getRequestKey(entry.request);
