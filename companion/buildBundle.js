@@ -138,7 +138,13 @@ async function readInput(options, report) {
     throw new InputError('This matter is encrypted and needs a passphrase.');
   }
   const sources = await readSource(
-    {...options, files, prefixes: getPrefixes(matter)},
+    {
+      ...options,
+      files,
+      prefixes: getPrefixes(matter),
+      dateOrder: matter.dateOrder,
+      previousIndexName: savedMatter.indexFile,
+    },
     report,
   );
   checkSize(sources, report);

@@ -25,6 +25,8 @@ const matterFileSchema = v.strictObject({
   ...matterSchema.entries,
   revision: createIntegerSchema(0),
   encrypted: v.boolean(),
+  dateOrder: v.optional(v.picklist(['dmy', 'mdy'])),
+  indexFile: v.optional(v.string()),
   parties: partiesSchema,
   briefs: v.optional(
     v.array(
@@ -85,12 +87,17 @@ export function writeMatterFile(directory, matter) {
 }
 
 /** Applies the command's options. A matter stays encrypted, and keeps its `syncKey`. */
-export function applyMatterOptions(matter, {title, caseNumber, encrypt}) {
+export function applyMatterOptions(
+  matter,
+  {title, caseNumber, encrypt, dateOrder, indexPath},
+) {
   const encrypted = matter.encrypted || Boolean(encrypt);
   return {
     ...matter,
     title: title?.trim() || matter.title,
     caseNumber: caseNumber?.trim() ?? matter.caseNumber,
+    dateOrder: dateOrder ?? matter.dateOrder,
+    indexFile: indexPath && path.basename(indexPath),
     encrypted,
     syncKey:
       matter.syncKey ??

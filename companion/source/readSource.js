@@ -9,7 +9,7 @@ import {
 import {BUNDLE_LIMITS} from '../../src/domain/manifest.js';
 import {findIndexFile} from '../index/findIndex.js';
 import {readCachedIndex} from '../index/indexCache.js';
-import {formatRanges} from '../report.js';
+import {formatRanges, InputError} from '../report.js';
 import {matchExhibits} from './matchExhibits.js';
 import {resolveDates} from './resolveDates.js';
 
@@ -76,12 +76,18 @@ function getTitle({label, row, file}, report) {
  * exhibits in label order, then the briefs, which have no `label`.
  */
 export async function readSource(
-  {files, indexPath, dateOrder, prefixes, cacheDirectory},
+  {files, indexPath, previousIndexName, dateOrder, prefixes, cacheDirectory},
   report,
 ) {
   const indexFile = indexPath
     ? {path: indexPath, name: path.basename(indexPath)}
     : findIndexFile(files);
+  // Without its index, a revision would lose its titles and restore withdrawn exhibits.
+  if (!indexFile && previousIndexName) {
+    throw new InputError(
+      `The last revision was made with the index "${previousIndexName}". Add --index-file again, or set "indexFile" to "" in matter.json to do without an index.`,
+    );
+  }
   const rows =
     indexFile && (await readCachedIndex(indexFile, cacheDirectory, report));
   if (!indexFile) {
