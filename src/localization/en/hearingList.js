@@ -29,10 +29,10 @@ export default {
   stopRemoved: 'Stop removed',
   earlierVersion: 'Made on an earlier version',
   confirmPage: 'This is the right page',
-  checkReplacedPage:
-    'This exhibit was replaced after the stop was made. Check the page before you show it.',
-  checkWithdrawnExhibit:
-    'This exhibit has been withdrawn from the bundle. Check before you show it.',
+  checkReplacedPage: label =>
+    `${label ?? 'This document'} was replaced after the stop was made. Check the page before you show it.`,
+  checkWithdrawnExhibit: label =>
+    `${label ?? 'This document'} has been withdrawn from the bundle. Check before you show it.`,
   lists: 'Hearing lists',
   newList: 'New list',
   renameList: 'Rename list',

@@ -98,11 +98,12 @@ function* savePosition() {
 
 /** Returns why `stop` must be checked before the tribunal sees it, or null. */
 function selectStopWarning(state, stop) {
-  if (selectExhibitById(state, stop.exhibitId)?.isWithdrawn) {
-    return strings.hearingList.checkWithdrawnExhibit;
+  const exhibit = selectExhibitById(state, stop.exhibitId);
+  if (exhibit?.isWithdrawn) {
+    return strings.hearingList.checkWithdrawnExhibit(exhibit.label);
   }
   return selectIsStopUnconfirmed(state, stop)
-    ? strings.hearingList.checkReplacedPage
+    ? strings.hearingList.checkReplacedPage(exhibit?.label)
     : null;
 }
 
