@@ -1,4 +1,5 @@
 import SQLite from 'react-native-sqlite-storage';
+import {createSerialQueue} from 'domain/serialQueue';
 import {ErrorCode, ServiceError} from './errorCodes';
 import {isDiskFullError} from './fileErrors';
 
@@ -17,18 +18,16 @@ async function open(name) {
     location: 'default',
   }).catch(throwDatabaseError);
   let isClosed = false;
-  let lastCall = Promise.resolve();
+  const queue = createSerialQueue();
 
   // The library refuses to close during a transaction, and never answers a call made after close.
   function runInOrder(operation) {
-    const result = lastCall.then(() => {
+    return queue.runInOrder(() => {
       if (isClosed) {
         throw new Error(`database ${name} is closed`);
       }
       return operation().catch(throwDatabaseError);
     });
-    lastCall = result.catch(() => {});
-    return result;
   }
 
   return {
